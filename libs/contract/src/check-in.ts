@@ -1,0 +1,43 @@
+import type { IsoTime } from './common';
+
+export const CHECK_IN_STATUSES = ['pending', 'accepted', 'rejected'] as const;
+export type CheckInStatus = (typeof CHECK_IN_STATUSES)[number];
+
+/** By the device's position, or by staff confirming "I was there". */
+export const CHECK_IN_METHODS = ['location', 'staff'] as const;
+export type CheckInMethod = (typeof CHECK_IN_METHODS)[number];
+
+export const REJECT_CODES = [
+  'cancelled',
+  'duplicate',
+  'outside_window',
+  'too_far',
+  'not_allowed',
+  'invalid',
+] as const;
+export type RejectCode = (typeof REJECT_CODES)[number];
+
+/** A member's own check-in. Its coordinates never come back from the server. */
+export interface CheckIn {
+  id: string;
+  opportunityId: string;
+  opportunityTitle: string;
+  partnerName: string;
+  chipValue: number;
+  method: CheckInMethod;
+  status: CheckInStatus;
+  rejectCode: RejectCode | null;
+  capturedAt: IsoTime;
+}
+
+/** What an accepted check-in or task earned. */
+export interface Award {
+  chips: number;
+  streakWeeks: number;
+  milestones: {
+    id: string;
+    pathwayId: string;
+    title: string;
+    chipBonus: number;
+  }[];
+}

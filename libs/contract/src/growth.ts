@@ -1,0 +1,38 @@
+import type { CheckInMethod } from './check-in';
+import type { IsoTime } from './common';
+
+export interface ImpactFigures {
+  hours: number;
+  attended: number;
+  serviceHours: number;
+  partnersHelped: number;
+}
+
+export interface Impact {
+  last30Days: ImpactFigures;
+  allTime: ImpactFigures;
+  community: ImpactFigures;
+}
+
+export interface Progress {
+  streakWeeks: number;
+  /** Oldest first. `weekStart` is the Monday, as `YYYY-MM-DD`. */
+  weeks: { weekStart: string; chips: number; checkIns: number }[];
+  milestones: {
+    id: string;
+    pathwayId: string;
+    title: string;
+    completedAt: IsoTime;
+  }[];
+}
+
+export interface ServiceRecordRow {
+  id: string;
+  title: string;
+  partnerName: string;
+  startAt: IsoTime;
+  timeZone: string;
+  hours: number;
+  serviceHours: number;
+  method: CheckInMethod;
+}

@@ -1,0 +1,15 @@
+export const LIMITS = {
+  jsonBodyBytes: 256 * 1024,
+  imageBytes: 1024 * 1024,
+  syncItems: 200,
+  pageItems: 100,
+  defaultPageItems: 20,
+  requestsPerMinute: 600,
+  codesPerContactPerHour: 5,
+  codesPerAddressPerHour: 600,
+  friends: 500,
+  friendRequestsPerDay: 50,
+  handleSearchesPerHour: 100,
+  minRadiusKm: 5,
+  maxRadiusKm: 50,
+} as const;
