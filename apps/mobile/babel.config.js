@@ -1,0 +1,2 @@
+// The preset adds React Compiler (switched on in app.config.ts) and the worklets plugin.
+module.exports = { presets: ['babel-preset-expo'] };
