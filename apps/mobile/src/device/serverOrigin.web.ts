@@ -1,0 +1,2 @@
+/** The API serves the web app, so both share one origin. */
+export const serverOrigin = window.location.origin;
