@@ -1,0 +1,7 @@
+export * from './browser';
+export * from './ports';
+export * from './postgres';
+export * from './programs';
+export * from './redis';
+export * from './server-process';
+export * from './yvo';
