@@ -41,7 +41,11 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
-jest.mock('expo-haptics');
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual<object>('expo-haptics'),
+  impactAsync: jest.fn(async () => undefined),
+  notificationAsync: jest.fn(async () => undefined),
+}));
 
 jest.mock('expo-font', () => ({
   ...jest.requireActual<object>('expo-font'),

@@ -1,0 +1,23 @@
+import type { Ink } from '@/constants/tokens';
+import { Stack } from './Stack';
+import { Text } from './Text';
+
+interface Props {
+  value: string;
+  label: string;
+  color?: Ink;
+}
+
+/** A big number over its name. Several share a line equally. */
+export function Figure({ value, label, color }: Props) {
+  return (
+    <Stack gap="xs" grow center accessible>
+      <Text variant="heading" color={color} center>
+        {value}
+      </Text>
+      <Text variant="small" color="muted" center>
+        {label}
+      </Text>
+    </Stack>
+  );
+}

@@ -1,0 +1,65 @@
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/constants/tokens';
+import { Refresher } from '@/device/Refresher';
+import { useBottomClearance } from './bottomClearance';
+import { Spinner } from './Spinner';
+
+export type ListRef<Item> = FlashListRef<Item>;
+
+interface Props<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
+  keyExtractor: (item: Item, index: number) => string;
+  /** Pull to refresh. The spinner shows until it settles, and a failure is toasted. */
+  onRefresh?: () => Promise<unknown>;
+  /** Shows a spinner at the end, while `onEndReached` loads a page. */
+  loadingMore?: boolean;
+  header?: ReactElement | null;
+  empty?: ReactElement | null;
+  /** The side padding. A grid takes less, and pads its cells. */
+  gutter?: number;
+  ref?: Ref<ListRef<Item>>;
+}
+
+/** A screen's recycling list, with the gutter and room for the bars below. */
+export function List<Item>({
+  onRefresh,
+  loadingMore,
+  header,
+  empty,
+  gutter = space.gutter,
+  ...list
+}: Props<Item>) {
+  const clearance = useBottomClearance();
+  return (
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      onEndReachedThreshold={1}
+      // New rows at the top should show, unless a list asks to keep its place.
+      maintainVisibleContentPosition={STAY_AT_TOP}
+      refreshControl={onRefresh && <Refresher onRefresh={onRefresh} />}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      ListFooterComponent={
+        loadingMore ? (
+          <View style={styles.more}>
+            <Spinner />
+          </View>
+        ) : null
+      }
+      contentContainerStyle={{
+        paddingHorizontal: gutter,
+        paddingBottom: clearance + space.gutter,
+      }}
+      {...list}
+    />
+  );
+}
+
+const STAY_AT_TOP = { disabled: true };
+
+const styles = StyleSheet.create({ more: { padding: space.lg } });

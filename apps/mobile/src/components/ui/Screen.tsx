@@ -1,0 +1,104 @@
+import { createContext, use, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, sizes, space } from '@/constants/tokens';
+import { goBack } from '@/lib/goBack';
+import { BottomClearance } from './bottomClearance';
+import { IconButton } from './IconButton';
+import { KeyboardSafe } from './KeyboardSafe';
+import { ScrollBody } from './ScrollBody';
+import { Inline, Stack } from './Stack';
+import { Text } from './Text';
+
+/** What the app shows under every header: the offline strip. */
+export const UnderHeader = createContext<ReactNode>(null);
+
+interface Props {
+  title?: string;
+  /** The round button on the left. */
+  leave?: 'back' | 'close' | 'none';
+  onLeave?: () => void;
+  /** Round buttons on the right. */
+  actions?: ReactNode;
+  /** Pinned at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** False for a body that scrolls by itself, such as a `List`. It then has no gutter. */
+  scroll?: boolean;
+  onRefresh?: () => Promise<unknown>;
+  children: ReactNode;
+}
+
+/** Any screen that is not a tab. */
+export function Screen({
+  title,
+  leave = 'back',
+  onLeave = goBack,
+  actions,
+  footer,
+  scroll = true,
+  onRefresh,
+  children,
+}: Props) {
+  const insets = useSafeAreaInsets();
+  const underHeader = use(UnderHeader);
+  return (
+    <View role="main" style={styles.screen}>
+      <KeyboardSafe>
+        <Inline style={[styles.header, { marginTop: insets.top }]}>
+          <View style={styles.side}>
+            {leave !== 'none' && (
+              <IconButton
+                icon={leave === 'back' ? 'arrow-left' : 'x'}
+                label={leave === 'back' ? 'Back' : 'Close'}
+                onPress={onLeave}
+              />
+            )}
+          </View>
+          <Text
+            role={title ? 'heading' : undefined}
+            variant="subheading"
+            center
+            numberOfLines={2}
+            style={styles.grow}
+          >
+            {title}
+          </Text>
+          <Inline style={styles.side}>{actions}</Inline>
+        </Inline>
+        {underHeader}
+        <BottomClearance value={footer ? 0 : insets.bottom}>
+          <View style={styles.grow}>
+            {scroll ? (
+              <ScrollBody onRefresh={onRefresh}>{children}</ScrollBody>
+            ) : (
+              children
+            )}
+          </View>
+        </BottomClearance>
+        {footer ? (
+          <Stack
+            gap="sm"
+            style={[
+              styles.footer,
+              { paddingBottom: Math.max(insets.bottom, space.gutter) },
+            ]}
+          >
+            {footer}
+          </Stack>
+        ) : null}
+      </KeyboardSafe>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.page },
+  header: {
+    paddingHorizontal: space.gutter,
+    paddingTop: space.md,
+    paddingBottom: space.sm,
+  },
+  side: { minWidth: sizes.target },
+  grow: { flex: 1 },
+  footer: { paddingHorizontal: space.gutter, paddingTop: space.md },
+});

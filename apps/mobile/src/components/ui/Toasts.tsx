@@ -1,0 +1,60 @@
+import { StyleSheet, View } from 'react-native';
+import FlashMessage, {
+  type MessageComponentProps,
+} from 'react-native-flash-message';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, durations, radii, shadows, space } from '@/constants/tokens';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+/** Where `toast` draws. */
+export function Toasts() {
+  const still = useReducedMotion();
+  return (
+    <FlashMessage
+      position="top"
+      animated={!still}
+      animationDuration={durations.normal}
+      MessageComponent={Toast}
+    />
+  );
+}
+
+function Toast({ message }: MessageComponentProps) {
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      role="alert"
+      style={[styles.toast, { marginTop: insets.top + space.sm }]}
+    >
+      {message.type === 'success' && <Icon name="check-circle" color="green" />}
+      {message.type === 'danger' && <Icon name="alert-circle" color="red" />}
+      {message.type === 'info' && <Icon name="bell" color="amber" />}
+      <View style={styles.words}>
+        <Text strong>{message.message}</Text>
+        {message.description ? (
+          <Text variant="small" color="secondary">
+            {message.description}
+          </Text>
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    marginHorizontal: space.lg,
+    padding: space.lg,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.lineStrong,
+    backgroundColor: colors.raised,
+    boxShadow: shadows.floating,
+  },
+  words: { flex: 1 },
+});

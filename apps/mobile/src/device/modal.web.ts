@@ -1,0 +1,17 @@
+export function onDismissKey(dismiss: () => void) {
+  const onKeyDown = (event: KeyboardEvent) => {
+    if (event.key === 'Escape') dismiss();
+  };
+  // Text inputs stop key events from bubbling, so listen on the way down.
+  document.addEventListener('keydown', onKeyDown, true);
+  return () => document.removeEventListener('keydown', onKeyDown, true);
+}
+
+export function suspendInput(covered: HTMLElement) {
+  const focused = document.activeElement;
+  covered.inert = true;
+  return () => {
+    covered.inert = false;
+    if (focused instanceof HTMLElement) focused.focus({ preventScroll: true });
+  };
+}
