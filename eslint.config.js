@@ -81,7 +81,7 @@ module.exports = defineConfig(
   { files: [`${APP}/**`], extends: [expo] },
   { files: ['**/*.{ts,tsx}'], extends: [typescript.configs.recommended] },
   {
-    plugins: { import: importPlugin },
+    plugins: { import: importPlugin.flatConfigs.recommended.plugins.import },
     linterOptions: { reportUnusedDisableDirectives: 'error' },
     settings: {
       'import/extensions': ['.ts', '.tsx'],
@@ -92,6 +92,7 @@ module.exports = defineConfig(
       },
     },
     rules: {
+      'no-control-regex': 'error',
       eqeqeq: ['error', 'smart'],
       'no-warning-comments': ['error', { terms: ['todo', 'fixme'] }],
       'no-restricted-syntax': ['error', ...BANNED_SYNTAX],
