@@ -1,0 +1,33 @@
+import { Module, type DynamicModule } from '@nestjs/common';
+import { CoreModule, type Surroundings } from './common/core.module';
+import { AccountsModule } from './modules/accounts/accounts.module';
+import { ActivityModule } from './modules/activity/activity.module';
+import { AuthModule } from './modules/auth/auth.module';
+import { HealthModule } from './modules/health/health.module';
+import { JobsModule } from './modules/jobs/jobs.module';
+import { LedgerModule } from './modules/ledger/ledger.module';
+import { NotificationsModule } from './modules/notifications/notifications.module';
+import { PullModule } from './modules/pull/pull.module';
+import { RealtimeModule } from './modules/realtime/realtime.module';
+import { SyncModule } from './modules/sync/sync.module';
+
+// Express tries routes in this order, so the busiest come first.
+@Module({
+  imports: [
+    SyncModule,
+    PullModule,
+    LedgerModule,
+    NotificationsModule,
+    ActivityModule,
+    AccountsModule,
+    AuthModule,
+    HealthModule,
+    JobsModule,
+    RealtimeModule,
+  ],
+})
+export class AppModule {
+  static with(surroundings: Surroundings): DynamicModule {
+    return { module: AppModule, imports: [CoreModule.with(surroundings)] };
+  }
+}

@@ -1,0 +1,35 @@
+import { CHECK_IN_METHODS, CHECK_IN_STATUSES, REJECT_CODES } from '@yvo/contract';
+import { sql } from 'drizzle-orm';
+import { doublePrecision, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { instant, oneOf } from '../columns';
+import { users } from './accounts';
+import { opportunities } from './opportunities';
+
+export const checkIns = pgTable(
+  'check_ins',
+  {
+    id: uuid().primaryKey(),
+    userId: uuid().notNull().references(() => users.id),
+    opportunityId: uuid().notNull().references(() => opportunities.id),
+    method: text({ enum: CHECK_IN_METHODS }).notNull().default('location'),
+    lat: doublePrecision(),
+    lng: doublePrecision(),
+    accuracyM: doublePrecision(),
+    capturedAt: instant().notNull(),
+    /** `weekIndex` of the capture time in the venue's zone. */
+    week: integer().notNull(),
+    status: text({ enum: CHECK_IN_STATUSES }).notNull(),
+    rejectCode: text({ enum: REJECT_CODES }),
+    /** Set when it implies impossible travel. */
+    flaggedAt: instant(),
+    flagClosedAt: instant(),
+    syncedAt: instant().notNull(),
+  },
+  (table) => [
+    oneOf('check_ins_status', table.status, CHECK_IN_STATUSES),
+    uniqueIndex('check_ins_one_accepted').on(table.userId, table.opportunityId).where(sql`${table.status} = 'accepted'`),
+    index('check_ins_by_user').on(table.userId, table.capturedAt),
+    index('check_ins_by_opportunity').on(table.opportunityId, table.capturedAt, table.id),
+    index('check_ins_open_flags').on(table.flaggedAt).where(sql`${table.flaggedAt} is not null and ${table.flagClosedAt} is null`),
+  ],
+);

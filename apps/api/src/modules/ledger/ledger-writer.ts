@@ -1,0 +1,29 @@
+import { Injectable } from '@nestjs/common';
+import type { LedgerEntry } from '@yvo/contract';
+import { sql } from 'drizzle-orm';
+import { Clock } from '../../common/clock';
+import type { Tx } from '../../database/database';
+import { statement } from '../../database/statement';
+import { LiveUpdates } from '../realtime/live-updates';
+
+export type Posting = Pick<LedgerEntry, 'delta' | 'reason' | 'refId' | 'title' | 'target'> & { userId: string };
+
+const append = statement<Posting & { now: string }>(
+  (p) => sql`
+    insert into chip_ledger (user_id, delta, reason, ref_id, title, target, created_at)
+    values (${p.userId}, ${p.delta}, ${p.reason}, ${p.refId}, ${p.title}, ${p.target}, ${p.now})`,
+);
+
+@Injectable()
+export class LedgerWriter {
+  constructor(
+    private readonly clock: Clock,
+    private readonly live: LiveUpdates,
+  ) {}
+
+  /** The only way that chips move. The database refuses an overdraft, or a second row for the same source. */
+  async post(tx: Tx, posting: Posting): Promise<void> {
+    await tx.all(append, { ...posting, now: this.clock.iso() });
+    tx.afterCommit(() => this.live.changed(posting.userId, 'me', 'ledger'));
+  }
+}
