@@ -9,21 +9,34 @@ interface Command {
 }
 
 const COMMANDS: Record<string, Command> = {
-  demo: { usage: '[--near TOWN] [--lan]  Serve the demo, with sample data', load: () => import('./commands/demo.js') },
-  serve: { usage: ' Serve production from DATABASE_URL', load: () => import('./commands/serve.js') },
-  migrate: { usage: ' Bring the database at DATABASE_URL up to date', load: () => import('./commands/migrate.js') },
+  demo: {
+    usage: '[--near TOWN] [--lan]  Serve the demo, with sample data',
+    load: () => import('./commands/demo.js'),
+  },
+  serve: {
+    usage: ' Serve production from DATABASE_URL',
+    load: () => import('./commands/serve.js'),
+  },
+  migrate: {
+    usage: ' Bring the database at DATABASE_URL up to date',
+    load: () => import('./commands/migrate.js'),
+  },
 };
 
 async function main([name = '', ...args]: string[]): Promise<void> {
   const command = Object.hasOwn(COMMANDS, name) ? COMMANDS[name] : undefined;
   if (command) return (await command.load()).run(args);
-  const usage = Object.entries(COMMANDS).map(([each, { usage }]) => `yvo ${each} ${usage}`).join('\n');
+  const usage = Object.entries(COMMANDS)
+    .map(([each, { usage }]) => `yvo ${each} ${usage}`)
+    .join('\n');
   if (name !== '--help') throw new StartupError(usage);
   console.log(usage);
 }
 
 main(process.argv.slice(2)).catch((error: unknown) => {
-  const expected = error instanceof StartupError || (isRecord(error) && String(error.code).startsWith('ERR_PARSE_ARGS'));
+  const expected =
+    error instanceof StartupError ||
+    (isRecord(error) && String(error.code).startsWith('ERR_PARSE_ARGS'));
   console.error(expected ? error.message : error);
   process.exit(1);
 });

@@ -11,14 +11,18 @@ export async function listen(app: NestExpressApplication): Promise<number> {
   server.keepAliveTimeout = 65_000;
   await app.listen(port, host).catch(async (error: NodeJS.ErrnoException) => {
     await app.close();
-    throw new StartupError(`Can't listen on ${host}:${port} (${error.code}). Set PORT to a free port.`);
+    throw new StartupError(
+      `Can't listen on ${host}:${port} (${error.code}). Set PORT to a free port.`,
+    );
   });
 
   let closing: Promise<void> | undefined;
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.on(signal, () => {
       // Node closes only the connections that are idle at this moment. A busy keep-alive one would hold the server open.
-      server.prependListener('request', (_request, response) => response.setHeader('Connection', 'close'));
+      server.prependListener('request', (_request, response) =>
+        response.setHeader('Connection', 'close'),
+      );
       setInterval(() => server.closeIdleConnections(), 100).unref();
       closing ??= app.close();
     });

@@ -1,3 +1,4 @@
 import { withProductionApp } from './production-app';
 
-export const run = () => withProductionApp(async () => console.log('The database is up to date.'));
+export const run = () =>
+  withProductionApp(async () => console.log('The database is up to date.'));

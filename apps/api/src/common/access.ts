@@ -1,16 +1,24 @@
-import { applyDecorators, createParamDecorator, SetMetadata } from '@nestjs/common';
+import {
+  applyDecorators,
+  createParamDecorator,
+  SetMetadata,
+} from '@nestjs/common';
 import { ApiBearerAuth } from '@nestjs/swagger';
 import type { Role, Tag } from '@yvo/contract';
 import type { Request } from 'express';
 
 /** `account` is anyone signed in, and `member` is anyone with a profile, staff too. */
-export type AccessLevel = 'public' | 'account' | 'member' | 'partner' | 'moderator';
+export type AccessLevel =
+  'public' | 'account' | 'member' | 'partner' | 'moderator';
 
 export const ACCESS_KEY = 'access';
 
 /** Every route states its access, itself or on its controller. One that does not is refused. */
 export const Access = (level: AccessLevel) =>
-  applyDecorators(SetMetadata(ACCESS_KEY, level), ...(level === 'public' ? [] : [ApiBearerAuth()]));
+  applyDecorators(
+    SetMetadata(ACCESS_KEY, level),
+    ...(level === 'public' ? [] : [ApiBearerAuth()]),
+  );
 
 export interface Account {
   id: string;
@@ -39,11 +47,15 @@ export interface Staff extends Account {
   partnerId: string;
 }
 
-export const hasProfile = (account: Account): account is Member => account.handle !== null;
+export const hasProfile = (account: Account): account is Member =>
+  account.handle !== null;
 
 export interface SignedInRequest extends Request {
   account: Account;
   tokenHash: string;
 }
 
-export const Caller = createParamDecorator((_data, context) => context.switchToHttp().getRequest<SignedInRequest>().account);
+export const Caller = createParamDecorator(
+  (_data, context) =>
+    context.switchToHttp().getRequest<SignedInRequest>().account,
+);

@@ -13,15 +13,24 @@ export class ApiError extends Error {
   }
 }
 
-export const invalid = (fields: FieldErrors) => new ApiError(400, 'invalid', describeErrors(fields), { fields });
+export const invalid = (fields: FieldErrors) =>
+  new ApiError(400, 'invalid', describeErrors(fields), { fields });
 
-export const signedOut = () => new ApiError(401, 'signed_out', 'Sign in to carry on.');
+export const signedOut = () =>
+  new ApiError(401, 'signed_out', 'Sign in to carry on.');
 
-export const forbidden = (message: string, code = 'forbidden') => new ApiError(403, code, message);
+export const forbidden = (message: string, code = 'forbidden') =>
+  new ApiError(403, code, message);
 
 /** Also for a record that exists but is not the caller's to see. */
-export const notFound = (what: string) => new ApiError(404, 'not_found', `We couldn't find that ${what}.`);
+export const notFound = (what: string) =>
+  new ApiError(404, 'not_found', `We couldn't find that ${what}.`);
 
-export const conflict = (code: string, message: string, details?: ApiError['details']) => new ApiError(409, code, message, details);
+export const conflict = (
+  code: string,
+  message: string,
+  details?: ApiError['details'],
+) => new ApiError(409, code, message, details);
 
-export const overLimit = (message: string) => new ApiError(429, 'rate_limited', message);
+export const overLimit = (message: string) =>
+  new ApiError(429, 'rate_limited', message);

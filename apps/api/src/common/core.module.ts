@@ -1,4 +1,8 @@
-import { Module, type DynamicModule, type OnApplicationShutdown } from '@nestjs/common';
+import {
+  Module,
+  type DynamicModule,
+  type OnApplicationShutdown,
+} from '@nestjs/common';
 import { Settings } from '../config/settings';
 import { Database } from '../database/database';
 import { Clock } from './clock';

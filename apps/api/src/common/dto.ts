@@ -1,4 +1,10 @@
-import { applyDecorators, Param, type ArgumentMetadata, type PipeTransform, type Type } from '@nestjs/common';
+import {
+  applyDecorators,
+  Param,
+  type ArgumentMetadata,
+  type PipeTransform,
+  type Type,
+} from '@nestjs/common';
 import { ApiProperty, type ApiPropertyOptions } from '@nestjs/swagger';
 import { idField, isRecord, type Field, type Fields } from '@yvo/rules';
 import { getMetadataStorage, ValidateBy, validateSync } from 'class-validator';
@@ -7,14 +13,18 @@ import { invalid } from './api-error';
 /** Checks and cleans a DTO's property by a rule of `@yvo/rules`, and documents it. */
 export const Rule = (field: Field<unknown>): PropertyDecorator =>
   applyDecorators(
-    ApiProperty({ ...field.schema, required: !field.optional } as ApiPropertyOptions),
+    ApiProperty({
+      ...field.schema,
+      required: !field.optional,
+    } as ApiPropertyOptions),
     ValidateBy({
       name: 'rule',
       validator: {
         validate(input, target) {
           const reading = field.read(input);
           if ('error' in reading) return false;
-          if (target && reading.value !== undefined) Reflect.set(target.object, target.property, reading.value);
+          if (target && reading.value !== undefined)
+            Reflect.set(target.object, target.property, reading.value);
           return true;
         },
         defaultMessage(target) {
@@ -28,18 +38,26 @@ export const Rule = (field: Field<unknown>): PropertyDecorator =>
 /** A DTO base class from the same fields that the app's form uses. */
 export function DtoOf<Shape>(fields: Fields<Shape>): Type<Shape> {
   class FieldsDto {}
-  for (const [key, field] of Object.entries<Field<unknown>>(fields)) Rule(field)(FieldsDto.prototype, key);
+  for (const [key, field] of Object.entries<Field<unknown>>(fields))
+    Rule(field)(FieldsDto.prototype, key);
   return FieldsDto as Type<Shape>;
 }
 
 /** Reads one value outside a DTO, or answers 400 naming it. */
-export function readOrRefuse<Value>(name: string, field: Field<Value>, input: unknown): Value {
+export function readOrRefuse<Value>(
+  name: string,
+  field: Field<Value>,
+  input: unknown,
+): Value {
   const reading = field.read(input);
   if ('error' in reading) throw invalid({ [name]: reading.error });
   return reading.value;
 }
 
-export const IdParam = (name = 'id') => Param(name, { transform: (input: unknown) => readOrRefuse(name, idField, input) });
+export const IdParam = (name = 'id') =>
+  Param(name, {
+    transform: (input: unknown) => readOrRefuse(name, idField, input),
+  });
 
 /** Copies only declared keys. Nest's own pipe walks the whole body, and deep nesting overflows its stack. */
 export class DtoPipe implements PipeTransform {
@@ -52,16 +70,26 @@ export class DtoPipe implements PipeTransform {
 
     const dto: object = new metatype();
     const given = isRecord(input) ? input : {};
-    for (const key of keys) if (given[key] !== undefined) Reflect.set(dto, key, given[key]);
+    for (const key of keys)
+      if (given[key] !== undefined) Reflect.set(dto, key, given[key]);
     const errors = validateSync(dto);
     if (errors.length === 0) return dto;
-    throw invalid(Object.fromEntries(errors.map(({ property, constraints }) => [property, Object.values(constraints ?? {}).join(' ')])));
+    throw invalid(
+      Object.fromEntries(
+        errors.map(({ property, constraints }) => [
+          property,
+          Object.values(constraints ?? {}).join(' '),
+        ]),
+      ),
+    );
   }
 
   private keysOf(dto: Type): string[] {
     const keys =
       this.keysByDto.get(dto) ??
-      getMetadataStorage().getTargetValidationMetadatas(dto, '', false, false).map((rule) => rule.propertyName);
+      getMetadataStorage()
+        .getTargetValidationMetadatas(dto, '', false, false)
+        .map((rule) => rule.propertyName);
     this.keysByDto.set(dto, keys);
     return keys;
   }

@@ -1,6 +1,9 @@
 import { ThrottlerStorageRedisService } from '@nest-lab/throttler-storage-redis';
 import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
-import { ThrottlerStorageService, type ThrottlerStorage } from '@nestjs/throttler';
+import {
+  ThrottlerStorageService,
+  type ThrottlerStorage,
+} from '@nestjs/throttler';
 import { overLimit } from './api-error';
 import { RedisLink } from './redis';
 
@@ -22,9 +25,15 @@ export class RateLimiter implements OnApplicationShutdown {
   }
 
   /** Counts one use by `who`, and answers 429 past the limit. Without Redis each process counts alone. */
-  async spend({ name, allowed, perMs, message }: RateLimit, who: string): Promise<void> {
-    const countIn = (storage: ThrottlerStorage) => storage.increment(`${name}:${who}`, perMs, allowed, perMs, name);
-    const { isBlocked } = await (this.shared ? countIn(this.shared).catch(() => countIn(this.local)) : countIn(this.local));
+  async spend(
+    { name, allowed, perMs, message }: RateLimit,
+    who: string,
+  ): Promise<void> {
+    const countIn = (storage: ThrottlerStorage) =>
+      storage.increment(`${name}:${who}`, perMs, allowed, perMs, name);
+    const { isBlocked } = await (this.shared
+      ? countIn(this.shared).catch(() => countIn(this.local))
+      : countIn(this.local));
     if (isBlocked) throw overLimit(message);
   }
 

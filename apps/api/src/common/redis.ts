@@ -9,14 +9,21 @@ export class RedisLink implements OnApplicationShutdown {
 
   constructor({ redisUrl }: Settings) {
     if (!redisUrl) return;
-    const commands = new Redis(redisUrl, { enableOfflineQueue: false, commandTimeout: 250, maxRetriesPerRequest: 0 });
+    const commands = new Redis(redisUrl, {
+      enableOfflineQueue: false,
+      commandTimeout: 250,
+      maxRetriesPerRequest: 0,
+    });
     const subscriber = new Redis(redisUrl, { maxRetriesPerRequest: null });
     const logger = new Logger('Redis');
     let reported = false;
     commands.on('ready', () => (reported = false));
     for (const client of [commands, subscriber]) {
       client.on('error', () => {
-        if (!reported) logger.warn('Redis is unreachable. Live updates between processes wait for it.');
+        if (!reported)
+          logger.warn(
+            'Redis is unreachable. Live updates between processes wait for it.',
+          );
         reported = true;
       });
     }

@@ -14,7 +14,13 @@ const pageHeaders = helmet({
       // react-native-web writes its styles into the page.
       styleSrc: ["'self'", "'unsafe-inline'"],
       imgSrc: ["'self'", 'data:', 'blob:'],
-      connectSrc: ["'self'", 'blob:', 'data:', ...MAPBOX, 'https://*.sentry.io'],
+      connectSrc: [
+        "'self'",
+        'blob:',
+        'data:',
+        ...MAPBOX,
+        'https://*.sentry.io',
+      ],
       workerSrc: ["'self'", 'blob:'],
       objectSrc: ["'none'"],
       baseUri: ["'none'"],
@@ -31,13 +37,22 @@ export function webApp(folder: string): Router {
     redirect: false,
     // These have their content's hash in their names.
     setHeaders: (response, path) =>
-      response.setHeader('Cache-Control', /[.-][0-9a-f]{32}\./.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache'),
+      response.setHeader(
+        'Cache-Control',
+        /[.-][0-9a-f]{32}\./.test(path)
+          ? 'public, max-age=31536000, immutable'
+          : 'no-cache',
+      ),
   });
   return Router()
     .use(pageHeaders)
     .use(files)
     .get(/^[^.]*$/, (request, response, next) => {
       if (request.path.startsWith(API_PREFIX)) next();
-      else response.sendFile('index.html', { root: folder, headers: { 'Cache-Control': 'no-cache' } });
+      else
+        response.sendFile('index.html', {
+          root: folder,
+          headers: { 'Cache-Control': 'no-cache' },
+        });
     });
 }

@@ -6,7 +6,9 @@ import { Settings } from './settings';
 
 const text = Joi.string().trim().empty('');
 const address = (...schemes: string[]) =>
-  text.pattern(new RegExp(`^(${schemes.join('|')})://`)).messages({ 'string.pattern.base': `{#label} must start with ${schemes.join(':// or ')}://` });
+  text.pattern(new RegExp(`^(${schemes.join('|')})://`)).messages({
+    'string.pattern.base': `{#label} must start with ${schemes.join(':// or ')}://`,
+  });
 
 interface ServerVariables {
   PORT?: number;
@@ -19,13 +21,29 @@ const serverVariables = {
   PORT: Joi.number().port().empty(''),
   WEB_DIR: text,
   LOG_LEVEL: text.lowercase().valid('error', 'warn', 'info', 'http'),
-  PHONE_COUNTRY: text.uppercase().valid(...getCountries()).messages({ 'any.only': '{#label} must be a country code such as US' }),
+  PHONE_COUNTRY: text
+    .uppercase()
+    .valid(...getCountries())
+    .messages({ 'any.only': '{#label} must be a country code such as US' }),
 };
 
 /** Joi's messages here name the variable and never quote its value, which may hold a password. */
-function read<Variables>(schema: Joi.ObjectSchema<Variables>, env: NodeJS.ProcessEnv): Variables {
-  const result = schema.validate({ ...env }, { abortEarly: false, stripUnknown: true, errors: { wrap: { label: false } } });
-  if (result.error) throw new StartupError(result.error.details.map((detail) => detail.message).join('\n'));
+function read<Variables>(
+  schema: Joi.ObjectSchema<Variables>,
+  env: NodeJS.ProcessEnv,
+): Variables {
+  const result = schema.validate(
+    { ...env },
+    {
+      abortEarly: false,
+      stripUnknown: true,
+      errors: { wrap: { label: false } },
+    },
+  );
+  if (result.error)
+    throw new StartupError(
+      result.error.details.map((detail) => detail.message).join('\n'),
+    );
   return result.value;
 }
 
@@ -37,8 +55,17 @@ const serverSettings = (variables: ServerVariables): Partial<Settings> => ({
 });
 
 export function demoEnvironment(env: NodeJS.ProcessEnv) {
-  const variables = read(Joi.object<ServerVariables & { DATA_DIR: string }>({ ...serverVariables, DATA_DIR: text.default('.data') }), env);
-  return { dataDir: resolve(variables.DATA_DIR), settings: serverSettings(variables) };
+  const variables = read(
+    Joi.object<ServerVariables & { DATA_DIR: string }>({
+      ...serverVariables,
+      DATA_DIR: text.default('.data'),
+    }),
+    env,
+  );
+  return {
+    dataDir: resolve(variables.DATA_DIR),
+    settings: serverSettings(variables),
+  };
 }
 
 interface DatabaseVariables {
@@ -47,7 +74,10 @@ interface DatabaseVariables {
 }
 
 const databaseVariables = {
-  DATABASE_URL: address('postgres', 'postgresql').required().messages({ 'any.required': 'Set DATABASE_URL to the address of your PostgreSQL database.' }),
+  DATABASE_URL: address('postgres', 'postgresql').required().messages({
+    'any.required':
+      'Set DATABASE_URL to the address of your PostgreSQL database.',
+  }),
   DATABASE_POOL_SIZE: Joi.number().integer().min(2).empty(''),
 };
 
@@ -67,19 +97,31 @@ const productionSchema = Joi.object<ProductionVariables>({
   HOST: text,
   REDIS_URL: address('redis', 'rediss'),
   SMTP_URL: address('smtp', 'smtps'),
-  MAIL_FROM: text.when('SMTP_URL', { is: Joi.exist(), then: Joi.required() }).messages({ 'any.required': 'Set MAIL_FROM to the address that sign-in emails come from.' }),
+  MAIL_FROM: text
+    .when('SMTP_URL', { is: Joi.exist(), then: Joi.required() })
+    .messages({
+      'any.required':
+        'Set MAIL_FROM to the address that sign-in emails come from.',
+    }),
   SMS_URL: address('http', 'https'),
   SMS_TOKEN: text,
   TRUSTED_PROXIES: text,
 });
 
-const sendsCodes = productionSchema.or('SMTP_URL', 'SMS_URL').messages({ 'object.missing': 'Set SMTP_URL or SMS_URL, so that sign-in codes can be sent.' });
+const sendsCodes = productionSchema.or('SMTP_URL', 'SMS_URL').messages({
+  'object.missing':
+    'Set SMTP_URL or SMS_URL, so that sign-in codes can be sent.',
+});
 
 /** A number of hops, or a list of addresses and ranges. */
-const readProxies = (setting: string) => (/^\d+$/.test(setting) ? Number(setting) : setting.split(/[\s,]+/));
+const readProxies = (setting: string) =>
+  /^\d+$/.test(setting) ? Number(setting) : setting.split(/[\s,]+/);
 
 /** Only a server that takes sign-ins needs a way to send codes. */
-export function productionEnvironment(env: NodeJS.ProcessEnv, { serving }: { serving: boolean }) {
+export function productionEnvironment(
+  env: NodeJS.ProcessEnv,
+  { serving }: { serving: boolean },
+) {
   const variables = read(serving ? sendsCodes : productionSchema, env);
   const { SMTP_URL, SMS_URL, TRUSTED_PROXIES } = variables;
   return {
@@ -90,9 +132,13 @@ export function productionEnvironment(env: NodeJS.ProcessEnv, { serving }: { ser
       host: variables.HOST,
       redisUrl: variables.REDIS_URL,
       runsJobs: serving,
-      email: SMTP_URL ? { smtpUrl: SMTP_URL, from: variables.MAIL_FROM } : undefined,
+      email: SMTP_URL
+        ? { smtpUrl: SMTP_URL, from: variables.MAIL_FROM }
+        : undefined,
       texts: SMS_URL ? { url: SMS_URL, token: variables.SMS_TOKEN } : undefined,
-      trustedProxies: TRUSTED_PROXIES ? readProxies(TRUSTED_PROXIES) : undefined,
+      trustedProxies: TRUSTED_PROXIES
+        ? readProxies(TRUSTED_PROXIES)
+        : undefined,
     }),
   };
 }

@@ -21,6 +21,11 @@ export class Settings {
   readonly texts?: { url: string; token?: string };
 
   constructor(chosen: Partial<Settings>) {
-    Object.assign(this, Object.fromEntries(Object.entries(chosen).filter(([, value]) => value !== undefined)));
+    Object.assign(
+      this,
+      Object.fromEntries(
+        Object.entries(chosen).filter(([, value]) => value !== undefined),
+      ),
+    );
   }
 }

@@ -12,7 +12,9 @@ export type RunQuery = (query: DriverQuery) => Promise<unknown[]>;
 export interface Driver {
   query: RunQuery;
   /** Keeps one connection to `work` alone until it ends. */
-  withConnection<Result>(work: (query: RunQuery) => Promise<Result>): Promise<Result>;
+  withConnection<Result>(
+    work: (query: RunQuery) => Promise<Result>,
+  ): Promise<Result>;
   close(): Promise<void>;
 }
 

@@ -15,14 +15,17 @@ interface SqlFailure {
 /** The database's own error, wherever in the chain of causes Drizzle put it. */
 function sqlFailure(error: unknown): SqlFailure | null {
   if (!isRecord(error)) return null;
-  if ('severity' in error && typeof error.code === 'string') return { code: error.code, constraint: error.constraint };
+  if ('severity' in error && typeof error.code === 'string')
+    return { code: error.code, constraint: error.constraint };
   return sqlFailure(error.cause);
 }
 
-export const violates = (error: unknown, constraint: string) => sqlFailure(error)?.constraint === constraint;
+export const violates = (error: unknown, constraint: string) =>
+  sqlFailure(error)?.constraint === constraint;
 
 /** A deadlock or a serialisation failure: the same transaction can pass on another try. */
-export const isRetryable = (error: unknown) => ['40P01', '40001'].includes(sqlFailure(error)?.code ?? '');
+export const isRetryable = (error: unknown) =>
+  ['40P01', '40001'].includes(sqlFailure(error)?.code ?? '');
 
 export const isUnavailable = (error: unknown): boolean =>
   error instanceof DatabaseUnavailableError ||
@@ -35,5 +38,8 @@ export function describeError(error: unknown): string {
   const { code, constraint } = sqlFailure(error) ?? error;
   const stack = String(error.stack).replace(String(error.message), '');
   const frames = stack.split('\n').filter((line) => /^\s+at /.test(line));
-  return [[error.name, code, constraint].filter(Boolean).join(' '), ...frames.slice(0, 8)].join('\n');
+  return [
+    [error.name, code, constraint].filter(Boolean).join(' '),
+    ...frames.slice(0, 8),
+  ].join('\n');
 }

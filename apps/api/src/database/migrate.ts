@@ -11,7 +11,9 @@ export const MIGRATIONS_FOLDER = join(__dirname, '../../migrations');
 /** Brings the tables up to date, and marks a new database with its mode. Processes that start together take turns. */
 export function migrateDatabase(db: Database, mode: Mode): Promise<void> {
   return db.transaction(async ({ orm }) => {
-    await orm.execute(sql`select pg_advisory_xact_lock(hashtext('migrations'))`);
+    await orm.execute(
+      sql`select pg_advisory_xact_lock(hashtext('migrations'))`,
+    );
     await migrate(
       orm,
       async (queries) => {
@@ -22,7 +24,9 @@ export function migrateDatabase(db: Database, mode: Mode): Promise<void> {
     await orm.insert(installation).values({ mode }).onConflictDoNothing();
     const [marked] = await orm.select().from(installation);
     if (marked?.mode !== mode) {
-      throw new StartupError(`This is a ${marked?.mode} database, so a ${mode} server will not use it. Give the ${mode} server its own.`);
+      throw new StartupError(
+        `This is a ${marked?.mode} database, so a ${mode} server will not use it. Give the ${mode} server its own.`,
+      );
     }
   });
 }

@@ -5,7 +5,8 @@ import { DatabaseUnavailableError, describeError } from './errors';
 
 export function openPostgres(url: string, poolSize = 10): Driver {
   const types = new TypeOverrides();
-  for (const [oid, parse] of Object.entries(COLUMN_PARSERS)) types.setTypeParser(Number(oid), parse);
+  for (const [oid, parse] of Object.entries(COLUMN_PARSERS))
+    types.setTypeParser(Number(oid), parse);
 
   const pool = new Pool({
     connectionString: url,
@@ -22,10 +23,14 @@ export function openPostgres(url: string, poolSize = 10): Driver {
   const logger = new Logger('Database');
   const broken = new WeakSet<PoolClient>();
   // Without both listeners a database restart is an uncaught exception.
-  pool.on('error', (error) => logger.warn(`Lost a connection: ${describeError(error)}`));
+  pool.on('error', (error) =>
+    logger.warn(`Lost a connection: ${describeError(error)}`),
+  );
   pool.on('connect', (client) => client.on('error', () => broken.add(client)));
 
-  async function withConnection<Result>(work: (query: RunQuery) => Promise<Result>): Promise<Result> {
+  async function withConnection<Result>(
+    work: (query: RunQuery) => Promise<Result>,
+  ): Promise<Result> {
     const client = await pool.connect().catch((cause: unknown) => {
       throw new DatabaseUnavailableError(cause);
     });

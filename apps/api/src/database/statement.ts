@@ -18,7 +18,9 @@ let count = 0;
  * SQL that is built once and prepared once a connection, for routes where building a query costs more than running it.
  * Call it at module level. Values written into the SQL become constants, so input goes through `Params` only.
  */
-export function statement<Params, Row = unknown>(build: (params: Placeholders<Params>) => SQL): Statement<Params, Row> {
+export function statement<Params, Row = unknown>(
+  build: (params: Placeholders<Params>) => SQL,
+): Statement<Params, Row> {
   const keys: (keyof Params)[] = [];
   const placeholders = new Proxy({} as Placeholders<Params>, {
     get(_target, property) {

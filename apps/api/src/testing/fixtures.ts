@@ -14,7 +14,12 @@ import { LedgerWriter } from '../modules/ledger/ledger-writer';
 
 export const CHICAGO: Coordinates = { lat: 41.88, lng: -87.63 };
 
-export type TestAccount = typeof users.$inferSelect & { token: string; contact: string; handle: string; displayName: string };
+export type TestAccount = typeof users.$inferSelect & {
+  token: string;
+  contact: string;
+  handle: string;
+  displayName: string;
+};
 
 function only<Row>([row]: Row[]): Row {
   if (!row) throw new Error('The insert returned no row');
@@ -40,64 +45,136 @@ export class Fixtures {
   }
 
   async partner(values: Partial<typeof partners.$inferInsert> = {}) {
-    return only(await this.db.orm.insert(partners).values({ name: 'Greenway Friends', verified: true, createdAt: this.clock.iso(), ...values }).returning());
+    return only(
+      await this.db.orm
+        .insert(partners)
+        .values({
+          name: 'Greenway Friends',
+          verified: true,
+          createdAt: this.clock.iso(),
+          ...values,
+        })
+        .returning(),
+    );
   }
 
   /** A signed-in 15-year-old with a profile. */
-  async member({ chips = 0, ...values }: Partial<typeof users.$inferInsert> & { chips?: number } = {}): Promise<TestAccount> {
+  async member({
+    chips = 0,
+    ...values
+  }: Partial<typeof users.$inferInsert> & {
+    chips?: number;
+  } = {}): Promise<TestAccount> {
     const unique = randomBytes(5).toString('hex');
-    const { authId: contact, handle, displayName } = { authId: values.authId ?? `${unique}@example.org`, handle: values.handle ?? `m_${unique}`, displayName: values.displayName ?? 'Sample Member' };
+    const {
+      authId: contact,
+      handle,
+      displayName,
+    } = {
+      authId: values.authId ?? `${unique}@example.org`,
+      handle: values.handle ?? `m_${unique}`,
+      displayName: values.displayName ?? 'Sample Member',
+    };
     const user = only(
       await this.db.orm
         .insert(users)
         .values({
-          authId: contact, handle, displayName,
+          authId: contact,
+          handle,
+          displayName,
           birthYear: this.clock.now().getUTCFullYear() - 16,
-          homeLat: this.town.lat, homeLng: this.town.lng, homeName: 'Sample Town',
+          homeLat: this.town.lat,
+          homeLng: this.town.lng,
+          homeName: 'Sample Town',
           createdAt: this.clock.iso(),
           ...values,
         })
         .returning(),
     );
     await this.chips(user, chips);
-    return { ...user, contact, handle, displayName, token: await this.app.get(SessionsService).open(this.db, user.id) };
+    return {
+      ...user,
+      contact,
+      handle,
+      displayName,
+      token: await this.app.get(SessionsService).open(this.db, user.id),
+    };
   }
 
-  async staff(partner?: { id: string }, values: Partial<typeof users.$inferInsert> = {}): Promise<TestAccount> {
-    return this.member({ role: 'partner', partnerId: (partner ?? (await this.partner())).id, birthYear: 1990, displayName: 'Sample Staff', ...values });
+  async staff(
+    partner?: { id: string },
+    values: Partial<typeof users.$inferInsert> = {},
+  ): Promise<TestAccount> {
+    return this.member({
+      role: 'partner',
+      partnerId: (partner ?? (await this.partner())).id,
+      birthYear: 1990,
+      displayName: 'Sample Staff',
+      ...values,
+    });
   }
 
   moderator(): Promise<TestAccount> {
-    return this.member({ role: 'moderator', birthYear: 1985, displayName: 'Sample Moderator' });
+    return this.member({
+      role: 'moderator',
+      birthYear: 1985,
+      displayName: 'Sample Moderator',
+    });
   }
 
   /** Published, at the town's centre, two hours long, and starting tomorrow unless `startsInMs` says otherwise. */
-  async opportunity({ startsInMs = DAY_MS, ...values }: Partial<typeof opportunities.$inferInsert> & { startsInMs?: number } = {}) {
+  async opportunity({
+    startsInMs = DAY_MS,
+    ...values
+  }: Partial<typeof opportunities.$inferInsert> & {
+    startsInMs?: number;
+  } = {}) {
     const startAt = values.startAt ?? this.clock.iso(startsInMs);
-    const wasApproved = ['published', 'cancelled'].includes(values.status ?? 'published');
+    const wasApproved = ['published', 'cancelled'].includes(
+      values.status ?? 'published',
+    );
     return only(
       await this.db.orm
         .insert(opportunities)
         .values({
           partnerId: values.partnerId ?? (await this.partner()).id,
-          title: 'Riverbank clean-up', description: 'Gloves and bags are provided.', tags: ['outdoors', 'service'],
-          ...this.town, address: '1 Sample Street', timeZone: 'America/Chicago',
-          startAt, endAt: new Date(Date.parse(startAt) + 2 * HOUR_MS).toISOString(),
-          chipValue: 10, serviceHours: 2, status: 'published',
-          publishedAt: wasApproved ? this.clock.iso() : null, createdAt: this.clock.iso(),
+          title: 'Riverbank clean-up',
+          description: 'Gloves and bags are provided.',
+          tags: ['outdoors', 'service'],
+          ...this.town,
+          address: '1 Sample Street',
+          timeZone: 'America/Chicago',
+          startAt,
+          endAt: new Date(Date.parse(startAt) + 2 * HOUR_MS).toISOString(),
+          chipValue: 10,
+          serviceHours: 2,
+          status: 'published',
+          publishedAt: wasApproved ? this.clock.iso() : null,
+          createdAt: this.clock.iso(),
           ...values,
         })
         .returning(),
     );
   }
 
-  async reward({ stock = 10, ...values }: Partial<typeof rewards.$inferInsert> = {}) {
+  async reward({
+    stock = 10,
+    ...values
+  }: Partial<typeof rewards.$inferInsert> = {}) {
     return only(
       await this.db.orm
         .insert(rewards)
         .values({
-          partnerId: values.partnerId ?? (await this.partner({ name: 'Corner Bakery' })).id,
-          title: 'Hot chocolate', description: 'One regular cup.', cost: 30, stock, supplied: stock, status: 'live', createdAt: this.clock.iso(),
+          partnerId:
+            values.partnerId ??
+            (await this.partner({ name: 'Corner Bakery' })).id,
+          title: 'Hot chocolate',
+          description: 'One regular cup.',
+          cost: 30,
+          stock,
+          supplied: stock,
+          status: 'live',
+          createdAt: this.clock.iso(),
           ...values,
         })
         .returning(),
@@ -107,18 +184,52 @@ export class Fixtures {
   async friends(requester: { id: string }, addressee: { id: string }) {
     const now = this.clock.iso();
     return only(
-      await this.db.orm.insert(friendships).values({ requesterId: requester.id, addresseeId: addressee.id, status: 'accepted', createdAt: now, answeredAt: now }).returning(),
+      await this.db.orm
+        .insert(friendships)
+        .values({
+          requesterId: requester.id,
+          addresseeId: addressee.id,
+          status: 'accepted',
+          createdAt: now,
+          answeredAt: now,
+        })
+        .returning(),
     );
   }
 
   /** Pays chips for check-ins of two years ago, so that every ledger row has its source and no streak is running. */
   async chips({ id: userId }: { id: string }, amount: number): Promise<void> {
     for (let left = amount; left > 0; left -= 100) {
-      const { id: opportunityId, title, startAt, timeZone, chipValue } = await this.opportunity({ title: 'Earlier shift', chipValue: Math.min(left, 100), startsInMs: -730 * DAY_MS });
+      const {
+        id: opportunityId,
+        title,
+        startAt,
+        timeZone,
+        chipValue,
+      } = await this.opportunity({
+        title: 'Earlier shift',
+        chipValue: Math.min(left, 100),
+        startsInMs: -730 * DAY_MS,
+      });
       const id = randomUUID();
       await this.db.transaction(async (tx) => {
-        await tx.orm.insert(checkIns).values({ id, userId, opportunityId, capturedAt: startAt, syncedAt: startAt, week: weekIndex(Date.parse(startAt), timeZone), status: 'accepted' });
-        await this.app.get(LedgerWriter).post(tx, { userId, delta: chipValue, reason: 'checkin', refId: id, title, target: links.opportunity(opportunityId) });
+        await tx.orm.insert(checkIns).values({
+          id,
+          userId,
+          opportunityId,
+          capturedAt: startAt,
+          syncedAt: startAt,
+          week: weekIndex(Date.parse(startAt), timeZone),
+          status: 'accepted',
+        });
+        await this.app.get(LedgerWriter).post(tx, {
+          userId,
+          delta: chipValue,
+          reason: 'checkin',
+          refId: id,
+          title,
+          target: links.opportunity(opportunityId),
+        });
       });
     }
   }

@@ -1,5 +1,13 @@
 import type { NestExpressApplication } from '@nestjs/platform-express';
-import { API_PREFIX, SOCKET_PATH, type CollectionName, type CollectionRows, type PullReply, type PullView, type SyncResult } from '@yvo/contract';
+import {
+  API_PREFIX,
+  SOCKET_PATH,
+  type CollectionName,
+  type CollectionRows,
+  type PullReply,
+  type PullView,
+  type SyncResult,
+} from '@yvo/contract';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { io, type Socket } from 'socket.io-client';
@@ -49,24 +57,49 @@ export class TestApi {
 
   /** Sends outbox items, with a new id for each that has none. */
   async sync(account: SignedIn, ...items: object[]): Promise<SyncResult[]> {
-    const reply = await this.as(account).post('/sync').send({ items: items.map((item) => ({ id: randomUUID(), ...item })) }).expect(200);
+    const reply = await this.as(account)
+      .post('/sync')
+      .send({ items: items.map((item) => ({ id: randomUUID(), ...item })) })
+      .expect(200);
     return reply.body.results;
   }
 
   /** One whole collection, as a new device would get it. */
-  async pull<Name extends CollectionName>(account: SignedIn, name: Name, view?: PullView): Promise<CollectionRows[Name][]> {
-    const reply = await this.as(account).post('/pull').send({ collections: { [name]: {} }, view }).expect(200);
-    return ((reply.body as PullReply).updates[name]?.rows ?? []).flatMap((entry) => (typeof entry === 'string' ? [] : [entry.row]));
+  async pull<Name extends CollectionName>(
+    account: SignedIn,
+    name: Name,
+    view?: PullView,
+  ): Promise<CollectionRows[Name][]> {
+    const reply = await this.as(account)
+      .post('/pull')
+      .send({ collections: { [name]: {} }, view })
+      .expect(200);
+    return ((reply.body as PullReply).updates[name]?.rows ?? []).flatMap(
+      (entry) => (typeof entry === 'string' ? [] : [entry.row]),
+    );
   }
 
   async connect({ token }: SignedIn): Promise<TestSocket> {
-    const socket = io(this.origin, { path: SOCKET_PATH, transports: ['websocket'], auth: { token }, reconnection: false, forceNew: true });
+    const socket = io(this.origin, {
+      path: SOCKET_PATH,
+      transports: ['websocket'],
+      auth: { token },
+      reconnection: false,
+      forceNew: true,
+    });
     this.sockets.push(socket);
     const events: TestSocket['events'] = [];
-    socket.onAny((name: string, payload: unknown) => events.push([name, payload]));
-    await new Promise<void>((resolve, reject) => socket.once('connect', resolve).once('connect_error', reject));
+    socket.onAny((name: string, payload: unknown) =>
+      events.push([name, payload]),
+    );
+    await new Promise<void>((resolve, reject) =>
+      socket.once('connect', resolve).once('connect_error', reject),
+    );
     // A WebSocket answers a ping in order, behind whatever it sent before.
-    const wire: NodeJS.EventEmitter & { ping(): void } = Reflect.get(socket.io.engine.transport, 'ws');
+    const wire: NodeJS.EventEmitter & { ping(): void } = Reflect.get(
+      socket.io.engine.transport,
+      'ws',
+    );
     const settled = async () => {
       if (!socket.connected) return;
       wire.ping();
@@ -94,11 +127,23 @@ export interface TestApiOptions extends Partial<Settings> {
 }
 
 /** The real server on a free port and a new database, with the stand-in sign-in unless `mode` says production. */
-export async function startTestApi({ postgres, ...chosen }: TestApiOptions = {}): Promise<TestApi> {
+export async function startTestApi({
+  postgres,
+  ...chosen
+}: TestApiOptions = {}): Promise<TestApi> {
   const serverUrl = process.env.TEST_DATABASE_URL;
-  if (postgres && !serverUrl) throw new Error('This test needs PostgreSQL at TEST_DATABASE_URL');
-  const { driver, url, drop } = await (serverUrl ? postgresTestDatabase(serverUrl) : pgliteTestDatabase());
-  const settings = new Settings({ mode: 'demo', port: 0, runsJobs: false, logLevel: 'warn', ...chosen });
+  if (postgres && !serverUrl)
+    throw new Error('This test needs PostgreSQL at TEST_DATABASE_URL');
+  const { driver, url, drop } = await (serverUrl
+    ? postgresTestDatabase(serverUrl)
+    : pgliteTestDatabase());
+  const settings = new Settings({
+    mode: 'demo',
+    port: 0,
+    runsJobs: false,
+    logLevel: 'warn',
+    ...chosen,
+  });
   const db = new Database(driver);
   const clock = new MovableClock();
   await migrateDatabase(db, settings.mode);

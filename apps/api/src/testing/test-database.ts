@@ -16,7 +16,11 @@ export interface TestDatabase {
 }
 
 // Beside PGlite itself, so that an upgrade drops it.
-const EMPTY_CLUSTER = join(dirname(require.resolve('@electric-sql/pglite')), '.cache', 'empty-cluster.tar');
+const EMPTY_CLUSTER = join(
+  dirname(require.resolve('@electric-sql/pglite')),
+  '.cache',
+  'empty-cluster.tar',
+);
 
 /** Restoring an empty cluster takes a tenth of the time that making one does. */
 async function emptyCluster(): Promise<Blob> {
@@ -33,10 +37,18 @@ async function emptyCluster(): Promise<Blob> {
 }
 
 export async function pgliteTestDatabase(): Promise<TestDatabase> {
-  return { driver: pgliteDriver(await PGlite.create({ loadDataDir: await emptyCluster() })), url: null, drop: async () => {} };
+  return {
+    driver: pgliteDriver(
+      await PGlite.create({ loadDataDir: await emptyCluster() }),
+    ),
+    url: null,
+    drop: async () => {},
+  };
 }
 
-export async function postgresTestDatabase(serverUrl: string): Promise<TestDatabase> {
+export async function postgresTestDatabase(
+  serverUrl: string,
+): Promise<TestDatabase> {
   const onServer = async (command: string) => {
     const client = new Client(serverUrl);
     await client.connect();
@@ -45,5 +57,9 @@ export async function postgresTestDatabase(serverUrl: string): Promise<TestDatab
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   await onServer(`create database ${name}`);
   const url = Object.assign(new URL(serverUrl), { pathname: `/${name}` }).href;
-  return { driver: openPostgres(url), url, drop: () => onServer(`drop database ${name} with (force)`) };
+  return {
+    driver: openPostgres(url),
+    url,
+    drop: () => onServer(`drop database ${name} with (force)`),
+  };
 }

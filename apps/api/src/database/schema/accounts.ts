@@ -1,6 +1,22 @@
-import { ACTIVITY_TYPES, ROLES, type ActivityType, type Me, type Tag } from '@yvo/contract';
+import {
+  ACTIVITY_TYPES,
+  ROLES,
+  type ActivityType,
+  type Me,
+  type Tag,
+} from '@yvo/contract';
 import { sql } from 'drizzle-orm';
-import { boolean, check, doublePrecision, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  check,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instant, oneOf, primaryId } from '../columns';
 
 export const partners = pgTable('partners', {
@@ -29,7 +45,11 @@ export const users = pgTable(
     interestTags: text().array().$type<Tag[]>().notNull().default([]),
     /** A type that is missing here is on. */
     pushOptIn: jsonb().$type<Partial<Me['pushOptIn']>>().notNull().default({}),
-    sharedTypes: text().array().$type<ActivityType[]>().notNull().default([...ACTIVITY_TYPES]),
+    sharedTypes: text()
+      .array()
+      .$type<ActivityType[]>()
+      .notNull()
+      .default([...ACTIVITY_TYPES]),
     /** This and `ledgerLength` are kept by the ledger's trigger. */
     balance: integer().notNull().default(0),
     ledgerLength: integer().notNull().default(0),
@@ -44,9 +64,16 @@ export const users = pgTable(
     check('users_balance_not_negative', sql`${table.balance} >= 0`),
     check('users_handle_form', sql`${table.handle} ~ '^[a-z0-9_]{3,20}$'`),
     check('users_radius', sql`${table.radiusKm} between 5 and 50`),
-    check('users_only_staff_have_a_partner', sql`(${table.role} = 'partner') = (${table.partnerId} is not null)`),
-    index('users_by_partner').on(table.partnerId).where(sql`${table.partnerId} is not null`),
-    index('users_to_erase').on(table.deletedAt).where(sql`${table.deletedAt} is not null and ${table.erasedAt} is null`),
+    check(
+      'users_only_staff_have_a_partner',
+      sql`(${table.role} = 'partner') = (${table.partnerId} is not null)`,
+    ),
+    index('users_by_partner')
+      .on(table.partnerId)
+      .where(sql`${table.partnerId} is not null`),
+    index('users_to_erase')
+      .on(table.deletedAt)
+      .where(sql`${table.deletedAt} is not null and ${table.erasedAt} is null`),
   ],
 );
 
@@ -54,7 +81,9 @@ export const sessions = pgTable(
   'sessions',
   {
     tokenHash: text().primaryKey(),
-    userId: uuid().notNull().references(() => users.id),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
     createdAt: instant().notNull(),
   },
   (table) => [index('sessions_by_user').on(table.userId)],
@@ -73,5 +102,7 @@ export const oneTimeCodes = pgTable(
     used: boolean().notNull().default(false),
     createdAt: instant().notNull(),
   },
-  (table) => [index('one_time_codes_by_contact').on(table.contact, table.serial)],
+  (table) => [
+    index('one_time_codes_by_contact').on(table.contact, table.serial),
+  ],
 );

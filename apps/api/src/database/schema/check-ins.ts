@@ -1,6 +1,18 @@
-import { CHECK_IN_METHODS, CHECK_IN_STATUSES, REJECT_CODES } from '@yvo/contract';
+import {
+  CHECK_IN_METHODS,
+  CHECK_IN_STATUSES,
+  REJECT_CODES,
+} from '@yvo/contract';
 import { sql } from 'drizzle-orm';
-import { doublePrecision, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instant, oneOf } from '../columns';
 import { users } from './accounts';
 import { opportunities } from './opportunities';
@@ -9,8 +21,12 @@ export const checkIns = pgTable(
   'check_ins',
   {
     id: uuid().primaryKey(),
-    userId: uuid().notNull().references(() => users.id),
-    opportunityId: uuid().notNull().references(() => opportunities.id),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    opportunityId: uuid()
+      .notNull()
+      .references(() => opportunities.id),
     method: text({ enum: CHECK_IN_METHODS }).notNull().default('location'),
     lat: doublePrecision(),
     lng: doublePrecision(),
@@ -27,9 +43,19 @@ export const checkIns = pgTable(
   },
   (table) => [
     oneOf('check_ins_status', table.status, CHECK_IN_STATUSES),
-    uniqueIndex('check_ins_one_accepted').on(table.userId, table.opportunityId).where(sql`${table.status} = 'accepted'`),
+    uniqueIndex('check_ins_one_accepted')
+      .on(table.userId, table.opportunityId)
+      .where(sql`${table.status} = 'accepted'`),
     index('check_ins_by_user').on(table.userId, table.capturedAt),
-    index('check_ins_by_opportunity').on(table.opportunityId, table.capturedAt, table.id),
-    index('check_ins_open_flags').on(table.flaggedAt).where(sql`${table.flaggedAt} is not null and ${table.flagClosedAt} is null`),
+    index('check_ins_by_opportunity').on(
+      table.opportunityId,
+      table.capturedAt,
+      table.id,
+    ),
+    index('check_ins_open_flags')
+      .on(table.flaggedAt)
+      .where(
+        sql`${table.flaggedAt} is not null and ${table.flagClosedAt} is null`,
+      ),
   ],
 );

@@ -1,6 +1,13 @@
 import { LEDGER_REASONS } from '@yvo/contract';
 import { sql } from 'drizzle-orm';
-import { check, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  check,
+  integer,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instant, oneOf, primaryId } from '../columns';
 import { users } from './accounts';
 
@@ -9,7 +16,9 @@ export const chipLedger = pgTable(
   'chip_ledger',
   {
     id: primaryId(),
-    userId: uuid().notNull().references(() => users.id),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
     /** Counts one member's rows from 1, in commit order. */
     position: integer().notNull(),
     delta: integer().notNull(),
@@ -22,8 +31,15 @@ export const chipLedger = pgTable(
   },
   (table) => [
     oneOf('chip_ledger_reason', table.reason, LEDGER_REASONS),
-    check('chip_ledger_sign', sql`${table.delta} <> 0 and (${table.delta} < 0) = (${table.reason} = 'redemption')`),
-    uniqueIndex('chip_ledger_once_per_source').on(table.userId, table.reason, table.refId),
+    check(
+      'chip_ledger_sign',
+      sql`${table.delta} <> 0 and (${table.delta} < 0) = (${table.reason} = 'redemption')`,
+    ),
+    uniqueIndex('chip_ledger_once_per_source').on(
+      table.userId,
+      table.reason,
+      table.refId,
+    ),
     uniqueIndex('chip_ledger_in_order').on(table.userId, table.position),
   ],
 );

@@ -9,7 +9,9 @@ export const reports = pgTable(
   'reports',
   {
     id: primaryId(),
-    reporterId: uuid().notNull().references(() => users.id),
+    reporterId: uuid()
+      .notNull()
+      .references(() => users.id),
     opportunityId: uuid().references(() => opportunities.id),
     reportedUserId: uuid().references(() => users.id),
     text: text().notNull(),
@@ -18,6 +20,9 @@ export const reports = pgTable(
   },
   (table) => [
     oneOf('reports_status', table.status, REPORT_STATUSES),
-    check('reports_one_subject', sql`num_nonnulls(${table.opportunityId}, ${table.reportedUserId}) = 1`),
+    check(
+      'reports_one_subject',
+      sql`num_nonnulls(${table.opportunityId}, ${table.reportedUserId}) = 1`,
+    ),
   ],
 );

@@ -8,7 +8,9 @@ export const notifications = pgTable(
   'notifications',
   {
     id: primaryId(),
-    userId: uuid().notNull().references(() => users.id),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
     type: text({ enum: NOTIFICATION_TYPES }).notNull(),
     title: text().notNull(),
     body: text().notNull(),
@@ -22,8 +24,14 @@ export const notifications = pgTable(
   (table) => [
     oneOf('notifications_type', table.type, NOTIFICATION_TYPES),
     index('notifications_by_user').on(table.userId, table.createdAt, table.id),
-    index('notifications_unread').on(table.userId).where(sql`${table.readAt} is null`),
-    index('notifications_about').on(table.aboutUserId).where(sql`${table.aboutUserId} is not null`),
-    uniqueIndex('notifications_once').on(table.userId, table.onceKey).where(sql`${table.onceKey} is not null`),
+    index('notifications_unread')
+      .on(table.userId)
+      .where(sql`${table.readAt} is null`),
+    index('notifications_about')
+      .on(table.aboutUserId)
+      .where(sql`${table.aboutUserId} is not null`),
+    uniqueIndex('notifications_once')
+      .on(table.userId, table.onceKey)
+      .where(sql`${table.onceKey} is not null`),
   ],
 );

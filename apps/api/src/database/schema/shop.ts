@@ -1,6 +1,13 @@
 import { REDEMPTION_STATUSES, REWARD_STATUSES } from '@yvo/contract';
 import { sql } from 'drizzle-orm';
-import { check, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  check,
+  index,
+  integer,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instant, oneOf, primaryId } from '../columns';
 import { partners, users } from './accounts';
 
@@ -8,7 +15,9 @@ export const rewards = pgTable(
   'rewards',
   {
     id: primaryId(),
-    partnerId: uuid().notNull().references(() => partners.id),
+    partnerId: uuid()
+      .notNull()
+      .references(() => partners.id),
     title: text().notNull(),
     description: text().notNull(),
     imageUrl: text(),
@@ -25,7 +34,9 @@ export const rewards = pgTable(
     oneOf('rewards_status', table.status, REWARD_STATUSES),
     check('rewards_cost_positive', sql`${table.cost} > 0`),
     check('rewards_stock_not_negative', sql`${table.stock} >= 0`),
-    index('rewards_live').on(table.cost, table.id).where(sql`${table.status} = 'live'`),
+    index('rewards_live')
+      .on(table.cost, table.id)
+      .where(sql`${table.status} = 'live'`),
     index('rewards_by_partner').on(table.partnerId, table.createdAt),
   ],
 );
@@ -34,8 +45,12 @@ export const redemptions = pgTable(
   'redemptions',
   {
     id: uuid().primaryKey(),
-    userId: uuid().notNull().references(() => users.id),
-    rewardId: uuid().notNull().references(() => rewards.id),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    rewardId: uuid()
+      .notNull()
+      .references(() => rewards.id),
     cost: integer().notNull(),
     code: text().notNull().unique('redemptions_code_unique'),
     status: text({ enum: REDEMPTION_STATUSES }).notNull().default('issued'),
@@ -46,6 +61,10 @@ export const redemptions = pgTable(
   (table) => [
     oneOf('redemptions_status', table.status, REDEMPTION_STATUSES),
     index('redemptions_by_user').on(table.userId, table.createdAt, table.id),
-    index('redemptions_by_reward').on(table.rewardId, table.createdAt, table.id),
+    index('redemptions_by_reward').on(
+      table.rewardId,
+      table.createdAt,
+      table.id,
+    ),
   ],
 );

@@ -1,6 +1,14 @@
 import type { SyncResult } from '@yvo/contract';
 import { sql } from 'drizzle-orm';
-import { boolean, check, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  check,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instant } from '../columns';
 import { users } from './accounts';
 
@@ -22,7 +30,9 @@ export const jobRuns = pgTable('job_runs', {
 export const syncReceipts = pgTable(
   'sync_receipts',
   {
-    userId: uuid().notNull().references(() => users.id),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
     id: uuid().notNull(),
     answer: jsonb().$type<Omit<SyncResult, 'id' | 'swipe'>>().notNull(),
   },

@@ -1,4 +1,14 @@
-import { Body, Controller, Get, HttpCode, Ip, Patch, Post, Put, Query } from '@nestjs/common';
+import {
+  Body,
+  Controller,
+  Get,
+  HttpCode,
+  Ip,
+  Patch,
+  Post,
+  Put,
+  Query,
+} from '@nestjs/common';
 import type { HandleSuggestion, Me } from '@yvo/contract';
 import { Access, Caller, type Account } from '../../common/access';
 import { AuthService } from '../auth/auth.service';
@@ -20,25 +30,38 @@ export class AccountsController {
   }
 
   @Put('me/profile')
-  saveProfile(@Caller() { id }: Account, @Body() body: ProfileDto): Promise<Me> {
+  saveProfile(
+    @Caller() { id }: Account,
+    @Body() body: ProfileDto,
+  ): Promise<Me> {
     return this.profiles.saveProfile(id, body);
   }
 
   @Patch('me/settings')
-  saveSettings(@Caller() { id }: Account, @Body() body: SettingsDto): Promise<Me> {
+  saveSettings(
+    @Caller() { id }: Account,
+    @Body() body: SettingsDto,
+  ): Promise<Me> {
     return this.profiles.saveSettings(id, body);
   }
 
   @Post('me/contact/code')
   @HttpCode(200)
-  async sendContactCode(@Caller() { id }: Account, @Body() body: CodeDto, @Ip() address: string) {
+  async sendContactCode(
+    @Caller() { id }: Account,
+    @Body() body: CodeDto,
+    @Ip() address: string,
+  ) {
     await this.auth.sendCode(body, address, id);
     return { sent: true };
   }
 
   @Post('me/contact/verify')
   @HttpCode(200)
-  async changeContact(@Caller() { id }: Account, @Body() body: VerifyDto): Promise<Me> {
+  async changeContact(
+    @Caller() { id }: Account,
+    @Body() body: VerifyDto,
+  ): Promise<Me> {
     await this.auth.changeContact(id, body);
     return this.profiles.read(id);
   }

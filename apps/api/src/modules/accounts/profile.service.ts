@@ -1,5 +1,11 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { ACTIVITY_TYPES, type HandleSuggestion, type Me, type ProfileInput, type SettingsInput } from '@yvo/contract';
+import {
+  ACTIVITY_TYPES,
+  type HandleSuggestion,
+  type Me,
+  type ProfileInput,
+  type SettingsInput,
+} from '@yvo/contract';
 import { birthYearField, coarsen, foldText } from '@yvo/rules';
 import { and, eq } from 'drizzle-orm';
 import { randomInt } from 'node:crypto';
@@ -17,7 +23,8 @@ import { readMe } from './read-me';
 
 type UserChanges = Partial<typeof users.$inferInsert>;
 
-const fieldConflict = (code: string, field: string, message: string) => conflict(code, message, { fields: { [field]: message } });
+const fieldConflict = (code: string, field: string, message: string) =>
+  conflict(code, message, { fields: { [field]: message } });
 
 @Injectable()
 export class ProfileService implements OnModuleInit {
@@ -29,7 +36,9 @@ export class ProfileService implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.pull.provideFromSignIn('me', async (queries, { id }) => [await readMe(queries, id, this.clock.now())]);
+    this.pull.provideFromSignIn('me', async (queries, { id }) => [
+      await readMe(queries, id, this.clock.now()),
+    ]);
   }
 
   read(userId: string): Promise<Me> {
@@ -38,27 +47,62 @@ export class ProfileService implements OnModuleInit {
 
   saveProfile(userId: string, profile: ProfileInput): Promise<Me> {
     return this.change(userId, async (_tx, me) => {
-      if (me.birthYear === null) readOrRefuse('birthYear', birthYearField(this.clock.now().getUTCFullYear()), profile.birthYear);
-      else if (me.birthYear !== profile.birthYear) throw fieldConflict('birth_year_locked', 'birthYear', 'Only a moderator can change your birth year.');
+      if (me.birthYear === null)
+        readOrRefuse(
+          'birthYear',
+          birthYearField(this.clock.now().getUTCFullYear()),
+          profile.birthYear,
+        );
+      else if (me.birthYear !== profile.birthYear)
+        throw fieldConflict(
+          'birth_year_locked',
+          'birthYear',
+          'Only a moderator can change your birth year.',
+        );
       // A home area needs no more than this, and a child's front door is never stored.
-      const { lat: homeLat, lng: homeLng } = coarsen({ lat: profile.homeLat, lng: profile.homeLng });
+      const { lat: homeLat, lng: homeLng } = coarsen({
+        lat: profile.homeLat,
+        lng: profile.homeLng,
+      });
       const samePlace = homeLat === me.homeLat && homeLng === me.homeLng;
-      return { ...profile, homeLat, homeLng, homeName: profile.homeName ?? (samePlace ? me.homeName : null) };
+      return {
+        ...profile,
+        homeLat,
+        homeLng,
+        homeName: profile.homeName ?? (samePlace ? me.homeName : null),
+      };
     }).catch((error: unknown) => {
-      throw violates(error, 'users_handle_unique') ? fieldConflict('handle_taken', 'handle', 'That handle is taken. Try another.') : error;
+      throw violates(error, 'users_handle_unique')
+        ? fieldConflict(
+            'handle_taken',
+            'handle',
+            'That handle is taken. Try another.',
+          )
+        : error;
     });
   }
 
-  saveSettings(userId: string, { radiusKm, pushOptIn, sharing, goalRewardId }: SettingsInput): Promise<Me> {
+  saveSettings(
+    userId: string,
+    { radiusKm, pushOptIn, sharing, goalRewardId }: SettingsInput,
+  ): Promise<Me> {
     return this.change(userId, async (tx, me) => {
-      if (goalRewardId && !(await tx.orm.$count(rewards, and(eq(rewards.id, goalRewardId), eq(rewards.status, 'live'))))) {
+      if (
+        goalRewardId &&
+        !(await tx.orm.$count(
+          rewards,
+          and(eq(rewards.id, goalRewardId), eq(rewards.status, 'live')),
+        ))
+      ) {
         throw invalid({ goalRewardId: 'That reward is not in the shop.' });
       }
       return {
         radiusKm,
         goalRewardId,
         pushOptIn: { ...me.pushOptIn, ...pushOptIn },
-        sharedTypes: ACTIVITY_TYPES.filter((type) => sharing?.[type] ?? me.sharing[type]),
+        sharedTypes: ACTIVITY_TYPES.filter(
+          (type) => sharing?.[type] ?? me.sharing[type],
+        ),
       };
     });
   }
@@ -68,15 +112,22 @@ export class ProfileService implements OnModuleInit {
     const stem = /[a-z0-9]{1,12}/.exec(foldText(name))?.[0] ?? 'spark';
     for (;;) {
       const handle = `${stem}_${randomInt(10_000, 100_000)}`;
-      if (!(await this.db.orm.$count(users, eq(users.handle, handle)))) return { handle };
+      if (!(await this.db.orm.$count(users, eq(users.handle, handle))))
+        return { handle };
     }
   }
 
-  private change(userId: string, decide: (tx: Tx, me: Me) => Promise<UserChanges>): Promise<Me> {
+  private change(
+    userId: string,
+    decide: (tx: Tx, me: Me) => Promise<UserChanges>,
+  ): Promise<Me> {
     return this.db.transaction(async (tx) => {
       await lockActingMember(tx, userId);
       const before = await readMe(tx, userId, this.clock.now());
-      await tx.orm.update(users).set(await decide(tx, before)).where(eq(users.id, userId));
+      await tx.orm
+        .update(users)
+        .set(await decide(tx, before))
+        .where(eq(users.id, userId));
       tx.afterCommit(() => this.live.changed(userId, 'me', 'opportunities'));
       return readMe(tx, userId, this.clock.now());
     });

@@ -1,4 +1,9 @@
-import { ACTIVITY_TYPES, MUTABLE_NOTIFICATION_TYPES, type ActivityType, type Me } from '@yvo/contract';
+import {
+  ACTIVITY_TYPES,
+  MUTABLE_NOTIFICATION_TYPES,
+  type ActivityType,
+  type Me,
+} from '@yvo/contract';
 import { hasSocialFeatures } from '@yvo/rules';
 import { sql } from 'drizzle-orm';
 import { signedOut } from '../../common/api-error';
@@ -22,16 +27,29 @@ const selectMe = statement<{ userId: string }, MeRow>(
     from users where id = ${userId} and deleted_at is null`,
 );
 
-const switches = <Name extends string>(names: readonly Name[], isOn: (name: Name) => boolean) =>
-  Object.fromEntries(names.map((name) => [name, isOn(name)])) as Record<Name, boolean>;
+const switches = <Name extends string>(
+  names: readonly Name[],
+  isOn: (name: Name) => boolean,
+) =>
+  Object.fromEntries(names.map((name) => [name, isOn(name)])) as Record<
+    Name,
+    boolean
+  >;
 
-export async function readMe(queries: Queries, userId: string, now: Date): Promise<Me> {
+export async function readMe(
+  queries: Queries,
+  userId: string,
+  now: Date,
+): Promise<Me> {
   const row = await queries.first(selectMe, { userId });
   if (!row) throw signedOut();
   const { sharedTypes, pushOptIn, ...me } = row;
   return {
     ...me,
-    pushOptIn: switches(MUTABLE_NOTIFICATION_TYPES, (type) => pushOptIn[type] !== false),
+    pushOptIn: switches(
+      MUTABLE_NOTIFICATION_TYPES,
+      (type) => pushOptIn[type] !== false,
+    ),
     sharing: switches(ACTIVITY_TYPES, (type) => sharedTypes.includes(type)),
     socialEnabled: hasSocialFeatures(me, now),
   };

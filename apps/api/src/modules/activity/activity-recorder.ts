@@ -21,7 +21,8 @@ const insertEvent = statement<Activity & { now: string }>(
 );
 
 const removeEvent = statement<Activity & { now: string }>(
-  (p) => sql`update activity_events set removed_at = ${p.now} where source_id = ${p.sourceId} and type = ${p.type}`,
+  (p) =>
+    sql`update activity_events set removed_at = ${p.now} where source_id = ${p.sourceId} and type = ${p.type}`,
 );
 
 @Injectable()

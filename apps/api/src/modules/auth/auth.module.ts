@@ -10,7 +10,14 @@ import { SocketGateway } from './socket.gateway';
 
 @Module({
   controllers: [AuthController],
-  providers: [AuthService, CodesService, CodeSender, SessionsService, SocketGateway, { provide: APP_GUARD, useClass: AccessGuard }],
+  providers: [
+    AuthService,
+    CodesService,
+    CodeSender,
+    SessionsService,
+    SocketGateway,
+    { provide: APP_GUARD, useClass: AccessGuard },
+  ],
   exports: [AuthService, SessionsService],
 })
 export class AuthModule {}

@@ -25,8 +25,15 @@ export class AuthService {
   ) {}
 
   /** Never looks the account up, so the reply cannot tell whether it exists. */
-  sendCode(request: CodeRequest, networkAddress: string, forUserId?: string): Promise<void> {
-    return this.codes.send({ contact: this.contactOf(request), forUserId }, networkAddress);
+  sendCode(
+    request: CodeRequest,
+    networkAddress: string,
+    forUserId?: string,
+  ): Promise<void> {
+    return this.codes.send(
+      { contact: this.contactOf(request), forUserId },
+      networkAddress,
+    );
   }
 
   async signIn(request: VerifyRequest): Promise<VerifyReply> {
@@ -38,8 +45,16 @@ export class AuthService {
         .values({ authId: contact, createdAt: this.clock.iso() })
         .onConflictDoUpdate({ target: users.authId, set: { authId: contact } })
         .returning();
-      if (!user || user.suspendedAt) throw forbidden('A moderator has paused this account. Ask the people who run this app for help.', 'suspended');
-      return { token: await this.sessions.open(tx, user.id), isNewProfile: user.handle === null, userId: user.id };
+      if (!user || user.suspendedAt)
+        throw forbidden(
+          'A moderator has paused this account. Ask the people who run this app for help.',
+          'suspended',
+        );
+      return {
+        token: await this.sessions.open(tx, user.id),
+        isNewProfile: user.handle === null,
+        userId: user.id,
+      };
     });
   }
 
@@ -49,11 +64,19 @@ export class AuthService {
     await this.db
       .transaction(async (tx) => {
         await lockActingMember(tx, userId);
-        await tx.orm.update(users).set({ authId: contact }).where(eq(users.id, userId));
+        await tx.orm
+          .update(users)
+          .set({ authId: contact })
+          .where(eq(users.id, userId));
         tx.afterCommit(() => this.live.changed(userId, 'me'));
       })
       .catch((error: unknown) => {
-        throw violates(error, 'users_contact_unique') ? conflict('contact_taken', 'Another account already uses that email or phone.') : error;
+        throw violates(error, 'users_contact_unique')
+          ? conflict(
+              'contact_taken',
+              'Another account already uses that email or phone.',
+            )
+          : error;
       });
   }
 

@@ -17,17 +17,25 @@ export class CodeSender {
 
   /** Answers 400 when the contact's channel is not set up. */
   channelTo(contact: string): Deliver {
-    const deliver = isEmailContact(contact) ? this.byEmail(contact) : this.byText(contact);
+    const deliver = isEmailContact(contact)
+      ? this.byEmail(contact)
+      : this.byText(contact);
     if (!deliver) {
       const message = isEmailContact(contact)
         ? "We can't send emails here. Use your phone number."
         : "We can't send texts here. Use your email.";
-      throw new ApiError(400, 'channel_unavailable', message, { fields: { contact: message } });
+      throw new ApiError(400, 'channel_unavailable', message, {
+        fields: { contact: message },
+      });
     }
     return (text) =>
       deliver(text).catch((error: unknown) => {
         this.logger.error(`A code could not be sent: ${describeError(error)}`);
-        throw new ApiError(503, 'code_not_sent', "We couldn't send your code. Try again in a minute.");
+        throw new ApiError(
+          503,
+          'code_not_sent',
+          "We couldn't send your code. Try again in a minute.",
+        );
       });
   }
 
@@ -40,7 +48,13 @@ export class CodeSender {
       greetingTimeout: SEND_TIMEOUT_MS,
       socketTimeout: SEND_TIMEOUT_MS,
     });
-    return (text) => transport.sendMail({ from: email.from, to: { name: '', address }, subject: 'Your code', text });
+    return (text) =>
+      transport.sendMail({
+        from: email.from,
+        to: { name: '', address },
+        subject: 'Your code',
+        text,
+      });
   }
 
   private byText(to: string): Deliver | undefined {
@@ -49,12 +63,18 @@ export class CodeSender {
     return async (text) => {
       const reply = await fetch(texts.url, {
         method: 'POST',
-        headers: { 'content-type': 'application/json', ...(texts.token && { authorization: `Bearer ${texts.token}` }) },
+        headers: {
+          'content-type': 'application/json',
+          ...(texts.token && { authorization: `Bearer ${texts.token}` }),
+        },
         body: JSON.stringify({ to, text }),
         signal: AbortSignal.timeout(SEND_TIMEOUT_MS),
       });
       await reply.body?.cancel();
-      if (!reply.ok) throw Object.assign(new Error('The text endpoint refused'), { code: reply.status });
+      if (!reply.ok)
+        throw Object.assign(new Error('The text endpoint refused'), {
+          code: reply.status,
+        });
     };
   }
 }

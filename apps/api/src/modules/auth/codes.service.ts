@@ -43,11 +43,16 @@ export class CodesService implements OnModuleInit {
 
   onModuleInit(): void {
     this.jobs.every('forget-codes', HOUR_MS, () =>
-      this.db.orm.delete(oneTimeCodes).where(lt(oneTimeCodes.createdAt, this.clock.iso(-HOUR_MS))),
+      this.db.orm
+        .delete(oneTimeCodes)
+        .where(lt(oneTimeCodes.createdAt, this.clock.iso(-HOUR_MS))),
     );
   }
 
-  async send({ contact, forUserId }: CodePurpose, networkAddress: string): Promise<void> {
+  async send(
+    { contact, forUserId }: CodePurpose,
+    networkAddress: string,
+  ): Promise<void> {
     if (this.settings.mode === 'demo') return;
     const deliver = this.sender.channelTo(contact);
     await this.limiter.spend(CODES_PER_ADDRESS, networkAddress);
@@ -55,15 +60,33 @@ export class CodesService implements OnModuleInit {
     const id = randomUUID();
     const code = String(randomInt(1_000_000)).padStart(6, '0');
     await this.db.transaction(async ({ orm }) => {
-      await orm.execute(sql`select pg_advisory_xact_lock(hashtext(${contact}))`);
-      const recent = await orm.$count(oneTimeCodes, and(eq(oneTimeCodes.contact, contact), gt(oneTimeCodes.createdAt, this.clock.iso(-HOUR_MS))));
+      await orm.execute(
+        sql`select pg_advisory_xact_lock(hashtext(${contact}))`,
+      );
+      const recent = await orm.$count(
+        oneTimeCodes,
+        and(
+          eq(oneTimeCodes.contact, contact),
+          gt(oneTimeCodes.createdAt, this.clock.iso(-HOUR_MS)),
+        ),
+      );
       if (recent >= LIMITS.codesPerContactPerHour) {
-        throw overLimit(`You can ask for ${LIMITS.codesPerContactPerHour} codes an hour. Use the last one, or try again later.`);
+        throw overLimit(
+          `You can ask for ${LIMITS.codesPerContactPerHour} codes an hour. Use the last one, or try again later.`,
+        );
       }
-      await orm.insert(oneTimeCodes).values({ id, contact, forUserId, codeHash: hashCode(id, code), createdAt: this.clock.iso() });
+      await orm.insert(oneTimeCodes).values({
+        id,
+        contact,
+        forUserId,
+        codeHash: hashCode(id, code),
+        createdAt: this.clock.iso(),
+      });
     });
     try {
-      await deliver(`${code} is your Youth Volunteer Opportunity code. It works for ${CODE_MINUTES} minutes. Don't share it.`);
+      await deliver(
+        `${code} is your Youth Volunteer Opportunity code. It works for ${CODE_MINUTES} minutes. Don't share it.`,
+      );
     } catch (error) {
       // An outage must not use up the member's codes for the hour.
       await this.db.orm.delete(oneTimeCodes).where(eq(oneTimeCodes.id, id));
@@ -72,24 +95,53 @@ export class CodesService implements OnModuleInit {
   }
 
   /** Uses up the contact's newest code, or answers 400. The demo takes any six digits. */
-  async confirm({ contact, forUserId }: CodePurpose, code: string): Promise<void> {
+  async confirm(
+    { contact, forUserId }: CodePurpose,
+    code: string,
+  ): Promise<void> {
     if (this.settings.mode === 'demo') return;
     // The refusal is thrown after the commit, so that a wrong guess counts.
     const refusal = await this.db.transaction(async ({ orm }) => {
       const [newest] = await orm
         .select()
         .from(oneTimeCodes)
-        .where(and(eq(oneTimeCodes.contact, contact), forUserId ? eq(oneTimeCodes.forUserId, forUserId) : isNull(oneTimeCodes.forUserId)))
+        .where(
+          and(
+            eq(oneTimeCodes.contact, contact),
+            forUserId
+              ? eq(oneTimeCodes.forUserId, forUserId)
+              : isNull(oneTimeCodes.forUserId),
+          ),
+        )
         .orderBy(desc(oneTimeCodes.serial))
         .limit(1)
         .for('update');
-      if (!newest || newest.used || newest.wrongGuesses >= WRONG_GUESSES || newest.createdAt < this.clock.iso(-CODE_MINUTES * MINUTE_MS)) {
-        return { code: 'code_expired', message: "That code doesn't work any more. Ask for a new one." };
+      if (
+        !newest ||
+        newest.used ||
+        newest.wrongGuesses >= WRONG_GUESSES ||
+        newest.createdAt < this.clock.iso(-CODE_MINUTES * MINUTE_MS)
+      ) {
+        return {
+          code: 'code_expired',
+          message: "That code doesn't work any more. Ask for a new one.",
+        };
       }
       const right = newest.codeHash === hashCode(newest.id, code);
-      await orm.update(oneTimeCodes).set(right ? { used: true } : { wrongGuesses: newest.wrongGuesses + 1 }).where(eq(oneTimeCodes.id, newest.id));
-      return right ? null : { code: 'wrong_code', message: "That code isn't right. Check it and try again." };
+      await orm
+        .update(oneTimeCodes)
+        .set(right ? { used: true } : { wrongGuesses: newest.wrongGuesses + 1 })
+        .where(eq(oneTimeCodes.id, newest.id));
+      return right
+        ? null
+        : {
+            code: 'wrong_code',
+            message: "That code isn't right. Check it and try again.",
+          };
     });
-    if (refusal) throw new ApiError(400, refusal.code, refusal.message, { fields: { code: refusal.message } });
+    if (refusal)
+      throw new ApiError(400, refusal.code, refusal.message, {
+        fields: { code: refusal.message },
+      });
   }
 }

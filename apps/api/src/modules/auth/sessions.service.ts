@@ -29,7 +29,11 @@ export class SessionsService {
 
   async open(queries: Queries, userId: string): Promise<string> {
     const token = randomBytes(32).toString('base64url');
-    await queries.orm.insert(sessions).values({ tokenHash: hashToken(token), userId, createdAt: this.clock.iso() });
+    await queries.orm.insert(sessions).values({
+      tokenHash: hashToken(token),
+      userId,
+      createdAt: this.clock.iso(),
+    });
     return token;
   }
 

@@ -28,6 +28,12 @@ export class HealthController {
   @Get('server')
   describe(): ServerInfo {
     const { mode, demo, email, texts } = this.settings;
-    return { demo, channels: { email: mode === 'demo' || !!email, phone: mode === 'demo' || !!texts } };
+    return {
+      demo,
+      channels: {
+        email: mode === 'demo' || !!email,
+        phone: mode === 'demo' || !!texts,
+      },
+    };
   }
 }

@@ -3,5 +3,9 @@ import { ScheduleModule } from '@nestjs/schedule';
 import { Jobs } from './jobs';
 
 @Global()
-@Module({ imports: [ScheduleModule.forRoot()], providers: [Jobs], exports: [Jobs] })
+@Module({
+  imports: [ScheduleModule.forRoot()],
+  providers: [Jobs],
+  exports: [Jobs],
+})
 export class JobsModule {}

@@ -50,7 +50,8 @@ export class Jobs implements OnModuleDestroy {
 
   @Interval(TICK_MS)
   tick(): void {
-    if (this.settings.runsJobs) this.running ??= this.runDue().finally(() => (this.running = null));
+    if (this.settings.runsJobs)
+      this.running ??= this.runDue().finally(() => (this.running = null));
   }
 
   async onModuleDestroy(): Promise<void> {
@@ -64,10 +65,17 @@ export class Jobs implements OnModuleDestroy {
     const claimed = await this.db.orm
       .insert(jobRuns)
       .values({ name, dueAt: retryAt })
-      .onConflictDoUpdate({ target: jobRuns.name, set: { dueAt: retryAt }, setWhere: lte(jobRuns.dueAt, this.clock.iso()) })
+      .onConflictDoUpdate({
+        target: jobRuns.name,
+        set: { dueAt: retryAt },
+        setWhere: lte(jobRuns.dueAt, this.clock.iso()),
+      })
       .returning();
     if (claimed.length === 0) return;
     await work();
-    await this.db.orm.update(jobRuns).set({ dueAt: nextAt }).where(eq(jobRuns.name, name));
+    await this.db.orm
+      .update(jobRuns)
+      .set({ dueAt: nextAt })
+      .where(eq(jobRuns.name, name));
   }
 }

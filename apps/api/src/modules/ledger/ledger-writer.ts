@@ -6,7 +6,10 @@ import type { Tx } from '../../database/database';
 import { statement } from '../../database/statement';
 import { LiveUpdates } from '../realtime/live-updates';
 
-export type Posting = Pick<LedgerEntry, 'delta' | 'reason' | 'refId' | 'title' | 'target'> & { userId: string };
+export type Posting = Pick<
+  LedgerEntry,
+  'delta' | 'reason' | 'refId' | 'title' | 'target'
+> & { userId: string };
 
 const append = statement<Posting & { now: string }>(
   (p) => sql`

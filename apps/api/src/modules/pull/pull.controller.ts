@@ -11,7 +11,10 @@ export class PullController {
   @Post()
   @Access('account')
   @HttpCode(200)
-  compare(@Caller() account: Account, @Body() body: PullDto): Promise<PullReply> {
+  compare(
+    @Caller() account: Account,
+    @Body() body: PullDto,
+  ): Promise<PullReply> {
     return this.pull.compare(account, body);
   }
 }

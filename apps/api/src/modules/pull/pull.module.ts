@@ -3,5 +3,9 @@ import { PullController } from './pull.controller';
 import { PullService } from './pull.service';
 
 @Global()
-@Module({ controllers: [PullController], providers: [PullService], exports: [PullService] })
+@Module({
+  controllers: [PullController],
+  providers: [PullService],
+  exports: [PullService],
+})
 export class PullModule {}

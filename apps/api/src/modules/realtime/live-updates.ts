@@ -10,11 +10,20 @@ export const sessionRoom = (tokenHash: string) => `session:${tokenHash}`;
 
 /** The adapter drops the promises of these commands, so a failure with Redis away would end the process. */
 function forgiving(client: Redis): Redis {
-  const fireAndForget = new Set<unknown>(['publish', 'subscribe', 'psubscribe', 'unsubscribe', 'punsubscribe']);
+  const fireAndForget = new Set<unknown>([
+    'publish',
+    'subscribe',
+    'psubscribe',
+    'unsubscribe',
+    'punsubscribe',
+  ]);
   return new Proxy(client, {
     get: (target, name) =>
       fireAndForget.has(name)
-        ? (...values: unknown[]) => Reflect.get(target, name).apply(target, values).catch(() => undefined)
+        ? (...values: unknown[]) =>
+            Reflect.get(target, name)
+              .apply(target, values)
+              .catch(() => undefined)
         : Reflect.get(target, name),
   });
 }
@@ -32,23 +41,36 @@ export class LiveUpdates {
     const { commands, subscriber } = this.redis.clients;
     server.adapter(createAdapter(forgiving(commands), forgiving(subscriber)));
     // Events and sign-outs from other processes were lost meanwhile. Reconnecting checks each session and catches up.
-    subscriber.on('ready', () => server.sockets.sockets.forEach((socket) => socket.conn.close()));
+    subscriber.on('ready', () =>
+      server.sockets.sockets.forEach((socket) => socket.conn.close()),
+    );
   }
 
   /** False when this is the only process and none of these accounts has a socket, so an event need not be built. */
   mayReach(userIds: string[]): boolean {
     const rooms = this.server?.sockets.adapter.rooms;
-    return this.redis.clients !== null || userIds.some((userId) => rooms?.has(accountRoom(userId)));
+    return (
+      this.redis.clients !== null ||
+      userIds.some((userId) => rooms?.has(accountRoom(userId)))
+    );
   }
 
-  send<Event extends keyof LiveEvents>(to: string | string[], event: Event, payload: LiveEvents[Event]): void {
+  send<Event extends keyof LiveEvents>(
+    to: string | string[],
+    event: Event,
+    payload: LiveEvents[Event],
+  ): void {
     const userIds = [to].flat();
     // To socket.io, no rooms means everyone.
-    if (userIds.length > 0 && this.mayReach(userIds)) this.server?.to(userIds.map(accountRoom)).emit(event, payload);
+    if (userIds.length > 0 && this.mayReach(userIds))
+      this.server?.to(userIds.map(accountRoom)).emit(event, payload);
   }
 
   /** Only for what every signed-in account may know. */
-  sendToAll<Event extends 'stock' | 'opportunityChanged' | 'changed'>(event: Event, payload: LiveEvents[Event]): void {
+  sendToAll<Event extends 'stock' | 'opportunityChanged' | 'changed'>(
+    event: Event,
+    payload: LiveEvents[Event],
+  ): void {
     this.server?.emit(event, payload);
   }
 

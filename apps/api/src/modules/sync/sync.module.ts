@@ -3,5 +3,9 @@ import { SyncController } from './sync.controller';
 import { SyncService } from './sync.service';
 
 @Global()
-@Module({ controllers: [SyncController], providers: [SyncService], exports: [SyncService] })
+@Module({
+  controllers: [SyncController],
+  providers: [SyncService],
+  exports: [SyncService],
+})
 export class SyncModule {}

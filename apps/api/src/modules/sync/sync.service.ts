@@ -1,6 +1,19 @@
 import { Injectable } from '@nestjs/common';
-import type { RejectCode, SyncItem, SyncItemOf, SyncKind, SyncReply, SyncResult } from '@yvo/contract';
-import { idField, isRecord, readFields, type FieldErrors, type Fields } from '@yvo/rules';
+import type {
+  RejectCode,
+  SyncItem,
+  SyncItemOf,
+  SyncKind,
+  SyncReply,
+  SyncResult,
+} from '@yvo/contract';
+import {
+  idField,
+  isRecord,
+  readFields,
+  type FieldErrors,
+  type Fields,
+} from '@yvo/rules';
 import { sql } from 'drizzle-orm';
 import type { Member } from '../../common/access';
 import { Clock } from '../../common/clock';
@@ -10,23 +23,38 @@ import { statement } from '../../database/statement';
 
 export type SyncAnswer = Omit<SyncResult, 'id' | 'swipe'>;
 export const ACCEPTED: SyncAnswer = { status: 'accepted', rejectCode: null };
-export const rejected = (rejectCode: RejectCode): SyncAnswer => ({ status: 'rejected', rejectCode });
+export const rejected = (rejectCode: RejectCode): SyncAnswer => ({
+  status: 'rejected',
+  rejectCode,
+});
 
-type ItemFields<Kind extends SyncKind> = Fields<Omit<SyncItemOf<Kind>, 'id' | 'kind'>>;
+type ItemFields<Kind extends SyncKind> = Fields<
+  Omit<SyncItemOf<Kind>, 'id' | 'kind'>
+>;
 type ApplyRun<Item> = (member: Member, items: Item[]) => Promise<SyncResult[]>;
-type Step = { apply: ApplyRun<SyncItem>; items: SyncItem[] } | { id: unknown; errors: FieldErrors };
+type Step =
+  | { apply: ApplyRun<SyncItem>; items: SyncItem[] }
+  | { id: unknown; errors: FieldErrors };
 
-const findReceipt = statement<{ userId: string; id: string }, { answer: SyncAnswer }>(
-  ({ userId, id }) => sql`select answer from sync_receipts where user_id = ${userId} and id = ${id}`,
+const findReceipt = statement<
+  { userId: string; id: string },
+  { answer: SyncAnswer }
+>(
+  ({ userId, id }) =>
+    sql`select answer from sync_receipts where user_id = ${userId} and id = ${id}`,
 );
 const saveReceipt = statement<{ userId: string; id: string; answer: string }>(
-  ({ userId, id, answer }) => sql`insert into sync_receipts (user_id, id, answer) values (${userId}, ${id}, ${answer})`,
+  ({ userId, id, answer }) =>
+    sql`insert into sync_receipts (user_id, id, answer) values (${userId}, ${id}, ${answer})`,
 );
 
 /** Takes a device's outbox in order. Features register the kinds of item that they apply. */
 @Injectable()
 export class SyncService {
-  private readonly handlers = new Map<unknown, { fields: Fields<object>; apply: ApplyRun<SyncItem> }>();
+  private readonly handlers = new Map<
+    unknown,
+    { fields: Fields<object>; apply: ApplyRun<SyncItem> }
+  >();
 
   constructor(
     private readonly db: Database,
@@ -34,20 +62,35 @@ export class SyncService {
   ) {}
 
   /** `apply` gets each unbroken run of these kinds, answers every item in order, and keeps `sync_receipts` itself. */
-  handleRuns<Kind extends SyncKind>(fieldsByKind: { [Each in Kind]: ItemFields<Each> }, apply: ApplyRun<SyncItemOf<Kind>>): void {
+  handleRuns<Kind extends SyncKind>(
+    fieldsByKind: { [Each in Kind]: ItemFields<Each> },
+    apply: ApplyRun<SyncItemOf<Kind>>,
+  ): void {
     for (const [kind, fields] of Object.entries<Fields<object>>(fieldsByKind)) {
-      this.handlers.set(kind, { fields: { ...fields, id: idField }, apply: apply as ApplyRun<SyncItem> });
+      this.handlers.set(kind, {
+        fields: { ...fields, id: idField },
+        apply: apply as ApplyRun<SyncItem>,
+      });
     }
   }
 
   /** `answer` gets each new item in a transaction of its own, with the member locked. */
   handleEach<Kind extends SyncKind>(
     fieldsByKind: { [Each in Kind]: ItemFields<Each> },
-    answer: (tx: Tx, member: Member, item: SyncItemOf<Kind>) => Promise<SyncAnswer>,
+    answer: (
+      tx: Tx,
+      member: Member,
+      item: SyncItemOf<Kind>,
+    ) => Promise<SyncAnswer>,
   ): void {
     this.handleRuns(fieldsByKind, async (member, items) => {
       const results: SyncResult[] = [];
-      for (const item of items) results.push(await this.answerOnce(member.id, item.id, (tx) => answer(tx, member, item)));
+      for (const item of items)
+        results.push(
+          await this.answerOnce(member.id, item.id, (tx) =>
+            answer(tx, member, item),
+          ),
+        );
       return results;
     });
   }
@@ -55,7 +98,8 @@ export class SyncService {
   async apply(member: Member, inputs: unknown[]): Promise<SyncReply> {
     const results: SyncResult[] = [];
     for (const step of this.plan(inputs)) {
-      if ('apply' in step) results.push(...(await step.apply(member, step.items)));
+      if ('apply' in step)
+        results.push(...(await step.apply(member, step.items)));
       else results.push(await this.refuse(member.id, step.id, step.errors));
     }
     // The device sets its clock by this.
@@ -68,31 +112,46 @@ export class SyncService {
       const { id, kind } = isRecord(input) ? input : {};
       const handler = this.handlers.get(kind);
       if (!handler) {
-        steps.push({ id, errors: { kind: `Use one of: ${[...this.handlers.keys()].join(', ')}.` } });
+        steps.push({
+          id,
+          errors: {
+            kind: `Use one of: ${[...this.handlers.keys()].join(', ')}.`,
+          },
+        });
         continue;
       }
-      const reading = readFields(handler.fields, input);
+      const reading = readFields<object>(handler.fields, input);
       if ('errors' in reading) {
         steps.push({ id, errors: reading.errors });
         continue;
       }
       const item = { ...reading.value, kind } as SyncItem;
       const last = steps.at(-1);
-      if (last && 'apply' in last && last.apply === handler.apply) last.items.push(item);
+      if (last && 'apply' in last && last.apply === handler.apply)
+        last.items.push(item);
       else steps.push({ apply: handler.apply, items: [item] });
     }
     return steps;
   }
 
-  private async refuse(userId: string, givenId: unknown, fields: FieldErrors): Promise<SyncResult> {
+  private async refuse(
+    userId: string,
+    givenId: unknown,
+    fields: FieldErrors,
+  ): Promise<SyncResult> {
     const answer = { ...rejected('invalid'), fields };
     const id = idField.read(givenId);
-    if ('value' in id) return this.answerOnce(userId, id.value, async () => answer);
+    if ('value' in id)
+      return this.answerOnce(userId, id.value, async () => answer);
     return { id: typeof givenId === 'string' ? givenId : '', ...answer };
   }
 
   /** The same id always gets its first answer again. */
-  private answerOnce(userId: string, id: string, decide: (tx: Tx) => Promise<SyncAnswer>): Promise<SyncResult> {
+  private answerOnce(
+    userId: string,
+    id: string,
+    decide: (tx: Tx) => Promise<SyncAnswer>,
+  ): Promise<SyncResult> {
     return this.db.transaction(async (tx) => {
       await lockActingMember(tx, userId);
       const receipt = await tx.first(findReceipt, { userId, id });

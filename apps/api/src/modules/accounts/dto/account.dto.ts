@@ -1,5 +1,20 @@
-import { ACTIVITY_TYPES, MUTABLE_NOTIFICATION_TYPES, type ProfileInput, type SettingsInput } from '@yvo/contract';
-import { flagField, idField, nullable, numberField, objectField, optional, profileFields, radiusField, type Fields } from '@yvo/rules';
+import {
+  ACTIVITY_TYPES,
+  MUTABLE_NOTIFICATION_TYPES,
+  type ProfileInput,
+  type SettingsInput,
+} from '@yvo/contract';
+import {
+  flagField,
+  idField,
+  nullable,
+  numberField,
+  objectField,
+  optional,
+  profileFields,
+  radiusField,
+  type Fields,
+} from '@yvo/rules';
 import { DtoOf, Rule } from '../../../common/dto';
 
 export class ProfileDto extends DtoOf(profileFields) implements ProfileInput {
@@ -9,7 +24,13 @@ export class ProfileDto extends DtoOf(profileFields) implements ProfileInput {
 }
 
 const switchesField = <Name extends string>(names: readonly Name[]) =>
-  optional(objectField(Object.fromEntries(names.map((name) => [name, optional(flagField)])) as Fields<Partial<Record<Name, boolean>>>));
+  optional(
+    objectField(
+      Object.fromEntries(
+        names.map((name) => [name, optional(flagField)]),
+      ) as Fields<Partial<Record<Name, boolean>>>,
+    ),
+  );
 
 export class SettingsDto extends DtoOf<SettingsInput>({
   radiusKm: optional(radiusField),

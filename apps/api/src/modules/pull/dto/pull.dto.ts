@@ -1,16 +1,41 @@
-import { COLLECTION_NAMES, TAGS, type DiscoverFilter, type HeldCollection, type PullRequest, type PullView } from '@yvo/contract';
-import { flagField, idField, instantField, latitudeField, listField, longitudeField, numberField, objectField, optional, tagField, textField, type Field, type Fields } from '@yvo/rules';
+import {
+  COLLECTION_NAMES,
+  TAGS,
+  type DiscoverFilter,
+  type HeldCollection,
+  type PullRequest,
+  type PullView,
+} from '@yvo/contract';
+import {
+  flagField,
+  idField,
+  instantField,
+  latitudeField,
+  listField,
+  longitudeField,
+  numberField,
+  objectField,
+  optional,
+  tagField,
+  textField,
+  type Field,
+  type Fields,
+} from '@yvo/rules';
 import { Rule } from '../../../common/dto';
 
 const MAX_OPENED_IDS = 50;
 
 const fingerprintField: Field<string> = {
   schema: { type: 'string' },
-  read: (input) => (typeof input === 'string' ? { value: input } : { error: 'Use text.' }),
+  read: (input) =>
+    typeof input === 'string' ? { value: input } : { error: 'Use text.' },
 };
 
 const heldField = optional(
-  objectField<HeldCollection>({ version: optional(fingerprintField), revs: optional(listField(fingerprintField, { max: 5000 })) }),
+  objectField<HeldCollection>({
+    version: optional(fingerprintField),
+    revs: optional(listField(fingerprintField, { max: 5000 })),
+  }),
 );
 
 const filterField = objectField<DiscoverFilter>({
@@ -24,10 +49,23 @@ const filterField = objectField<DiscoverFilter>({
 });
 
 export class PullDto implements PullRequest {
-  @Rule(objectField(Object.fromEntries(COLLECTION_NAMES.map((name) => [name, heldField])) as Fields<PullRequest['collections']>))
+  @Rule(
+    objectField(
+      Object.fromEntries(
+        COLLECTION_NAMES.map((name) => [name, heldField]),
+      ) as Fields<PullRequest['collections']>,
+    ),
+  )
   collections!: PullRequest['collections'];
 
-  @Rule(optional(objectField<PullView>({ filter: optional(filterField), openedIds: optional(listField(idField, { max: MAX_OPENED_IDS })) })))
+  @Rule(
+    optional(
+      objectField<PullView>({
+        filter: optional(filterField),
+        openedIds: optional(listField(idField, { max: MAX_OPENED_IDS })),
+      }),
+    ),
+  )
   view?: PullView;
 
   @Rule(optional(flagField))
