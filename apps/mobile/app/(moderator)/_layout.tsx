@@ -1,0 +1,1 @@
+export { ModeratorLayout as default } from '@/features/shell/StaffLayouts';
