@@ -22,10 +22,17 @@ export function findBrowser(): string | undefined {
   );
 }
 
-/** Playwright's launch options for the machine's own browser, so that it never downloads one. */
+/** Playwright's launch options for the machine's own browser, which can then reach this machine only. */
 export function browserLaunchOptions() {
   const executablePath = findBrowser();
   if (!executablePath)
     throw new Error(`No browser found. ${HOW_TO_GET_A_BROWSER}`);
-  return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
+  return {
+    executablePath,
+    args: [
+      '--disable-gpu',
+      '--disable-quic',
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+    ],
+  };
 }

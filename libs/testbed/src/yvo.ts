@@ -15,7 +15,7 @@ type Settings = Record<string, string>;
 
 export interface Yvo extends ServerProcess {
   /** Such as `http://127.0.0.1:41234`. The API is under `/api/v1`. */
-  url: string;
+  origin: string;
 }
 
 /** Starts the built `yvo demo` or `yvo serve` on a free port, and waits until it is healthy. */
@@ -25,19 +25,19 @@ export async function startYvo(
   nodeFlags: string[] = [],
 ): Promise<Yvo> {
   const port = await freePort();
-  const url = `http://${LOOPBACK}:${port}`;
+  const origin = `http://${LOOPBACK}:${port}`;
   const server = new ServerProcess({
     command: process.execPath,
     args: [...nodeFlags, ...BUILT_COMMAND, ...args],
     options: { env: { HOST: LOOPBACK, PORT: String(port), ...settings } },
     isReady: () =>
-      fetch(`${url}/api/v1/health`).then(
+      fetch(`${origin}/api/v1/health`).then(
         (reply) => reply.ok,
         () => false,
       ),
   });
   await server.start();
-  return Object.assign(server, { url });
+  return Object.assign(server, { origin });
 }
 
 /** Runs a built `yvo` command to its end. Resolves with its output, and rejects if it fails. */
