@@ -3,6 +3,7 @@ import { CoreModule, type Surroundings } from './common/core.module';
 import { AccountsModule } from './modules/accounts/accounts.module';
 import { ActivityModule } from './modules/activity/activity.module';
 import { AuthModule } from './modules/auth/auth.module';
+import { DecisionsModule } from './modules/decisions/decisions.module';
 import { HealthModule } from './modules/health/health.module';
 import { JobsModule } from './modules/jobs/jobs.module';
 import { LedgerModule } from './modules/ledger/ledger.module';
@@ -21,6 +22,7 @@ import { SyncModule } from './modules/sync/sync.module';
     ActivityModule,
     AccountsModule,
     AuthModule,
+    DecisionsModule,
     HealthModule,
     JobsModule,
     RealtimeModule,

@@ -24,4 +24,8 @@ export const links = {
   pathway: (id: string) => `/pathways/${id}`,
   friend: (userId: string) => `/friends/${userId}`,
   attendance: (opportunityId: string) => `/partner/attendance/${opportunityId}`,
+  ownOpportunity: (id: string) => `/partner/opportunities/${id}`,
+  ownReward: (id: string) => `/partner/rewards/${id}`,
+  ownPathway: (id: string) => `/partner/pathways/${id}`,
+  organisation: '/partner/organisation',
 } as const;

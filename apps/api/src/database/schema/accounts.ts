@@ -24,6 +24,7 @@ export const partners = pgTable('partners', {
   name: text().notNull(),
   verified: boolean().notNull().default(false),
   logoUrl: text(),
+  version: integer().notNull().default(1),
   createdAt: instant().notNull(),
 });
 
