@@ -14,6 +14,7 @@ CREATE TABLE "partners" (
 	"name" text NOT NULL,
 	"verified" boolean DEFAULT false NOT NULL,
 	"logo_url" text,
+	"version" integer DEFAULT 1 NOT NULL,
 	"created_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -87,6 +88,27 @@ CREATE TABLE "chip_ledger" (
 	CONSTRAINT "chip_ledger_sign" CHECK ("chip_ledger"."delta" <> 0 and ("chip_ledger"."delta" < 0) = ("chip_ledger"."reason" = 'redemption'))
 );
 --> statement-breakpoint
+CREATE TABLE "decisions" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "decisions_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"action" text NOT NULL,
+	"actor_id" uuid,
+	"member_id" uuid,
+	"subject_id" uuid,
+	"title" text,
+	"note" text,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "decisions_action" CHECK ("decisions"."action" in ('approved', 'rejected', 'lapsed', 'opportunity_cancelled', 'opportunity_taken_down', 'reward_restocked', 'reward_paused', 'reward_resumed', 'code_fulfilled', 'code_cancelled', 'attendance_confirmed', 'attendance_declined', 'report_closed', 'flag_closed', 'member_suspended', 'member_restored', 'birth_year_corrected', 'partner_created', 'partner_verified', 'partner_unverified', 'staff_invited', 'staff_removed', 'moderator_granted'))
+);
+--> statement-breakpoint
+CREATE TABLE "images" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"partner_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"data" "bytea" NOT NULL,
+	"approved" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "reports" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"reporter_id" uuid NOT NULL,
@@ -97,6 +119,21 @@ CREATE TABLE "reports" (
 	"created_at" timestamp(3) with time zone NOT NULL,
 	CONSTRAINT "reports_status" CHECK ("reports"."status" in ('open', 'closed')),
 	CONSTRAINT "reports_one_subject" CHECK (num_nonnulls("reports"."opportunity_id", "reports"."reported_user_id") = 1)
+);
+--> statement-breakpoint
+CREATE TABLE "submissions" (
+	"subject_id" uuid PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"partner_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"content" json NOT NULL,
+	"approved" json,
+	"state" text DEFAULT 'waiting' NOT NULL,
+	"reject_reason" text,
+	"submitted_at" timestamp(3) with time zone NOT NULL,
+	"lapses_at" timestamp(3) with time zone,
+	CONSTRAINT "submissions_kind" CHECK ("submissions"."kind" in ('opportunity', 'reward', 'pathway', 'partner')),
+	CONSTRAINT "submissions_state" CHECK ("submissions"."state" in ('waiting', 'rejected', 'lapsed'))
 );
 --> statement-breakpoint
 CREATE TABLE "notifications" (
@@ -284,9 +321,13 @@ ALTER TABLE "users" ADD CONSTRAINT "users_partner_id_partners_id_fk" FOREIGN KEY
 ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_opportunity_id_opportunities_id_fk" FOREIGN KEY ("opportunity_id") REFERENCES "public"."opportunities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chip_ledger" ADD CONSTRAINT "chip_ledger_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "decisions" ADD CONSTRAINT "decisions_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "decisions" ADD CONSTRAINT "decisions_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "images" ADD CONSTRAINT "images_partner_id_partners_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."partners"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_opportunity_id_opportunities_id_fk" FOREIGN KEY ("opportunity_id") REFERENCES "public"."opportunities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reported_user_id_users_id_fk" FOREIGN KEY ("reported_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "submissions" ADD CONSTRAINT "submissions_partner_id_partners_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."partners"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_about_user_id_users_id_fk" FOREIGN KEY ("about_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "opportunities" ADD CONSTRAINT "opportunities_partner_id_partners_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."partners"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -318,6 +359,10 @@ CREATE INDEX "check_ins_by_opportunity" ON "check_ins" USING btree ("opportunity
 CREATE INDEX "check_ins_open_flags" ON "check_ins" USING btree ("flagged_at") WHERE "check_ins"."flagged_at" is not null and "check_ins"."flag_closed_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "chip_ledger_once_per_source" ON "chip_ledger" USING btree ("user_id","reason","ref_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "chip_ledger_in_order" ON "chip_ledger" USING btree ("user_id","position");--> statement-breakpoint
+CREATE INDEX "decisions_by_member" ON "decisions" USING btree ("member_id") WHERE "decisions"."member_id" is not null;--> statement-breakpoint
+CREATE INDEX "reports_open" ON "reports" USING btree ("created_at","id") WHERE "reports"."status" = 'open';--> statement-breakpoint
+CREATE INDEX "reports_by_reporter" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
+CREATE INDEX "submissions_waiting" ON "submissions" USING btree ("submitted_at","subject_id") WHERE "submissions"."state" = 'waiting';--> statement-breakpoint
 CREATE INDEX "notifications_by_user" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "notifications_about" ON "notifications" USING btree ("about_user_id") WHERE "notifications"."about_user_id" is not null;--> statement-breakpoint
