@@ -8,6 +8,7 @@ import { HealthModule } from './modules/health/health.module';
 import { JobsModule } from './modules/jobs/jobs.module';
 import { LedgerModule } from './modules/ledger/ledger.module';
 import { NotificationsModule } from './modules/notifications/notifications.module';
+import { PlacesModule } from './modules/places/places.module';
 import { PullModule } from './modules/pull/pull.module';
 import { RealtimeModule } from './modules/realtime/realtime.module';
 import { SyncModule } from './modules/sync/sync.module';
@@ -23,6 +24,7 @@ import { SyncModule } from './modules/sync/sync.module';
     AccountsModule,
     AuthModule,
     DecisionsModule,
+    PlacesModule,
     HealthModule,
     JobsModule,
     RealtimeModule,

@@ -18,6 +18,6 @@ import { SocketGateway } from './socket.gateway';
     SocketGateway,
     { provide: APP_GUARD, useClass: AccessGuard },
   ],
-  exports: [AuthService, SessionsService],
+  exports: [AuthService, SessionsService, CodeSender],
 })
 export class AuthModule {}

@@ -7,7 +7,7 @@ import { isEmailContact } from './contact';
 
 const SEND_TIMEOUT_MS = 10_000;
 
-type Deliver = (text: string) => Promise<unknown>;
+type Deliver = (text: string, subject?: string) => Promise<unknown>;
 
 @Injectable()
 export class CodeSender {
@@ -28,8 +28,8 @@ export class CodeSender {
         fields: { contact: message },
       });
     }
-    return (text) =>
-      deliver(text).catch((error: unknown) => {
+    return (text, subject) =>
+      deliver(text, subject).catch((error: unknown) => {
         this.logger.error(`A code could not be sent: ${describeError(error)}`);
         throw new ApiError(
           503,
@@ -48,11 +48,11 @@ export class CodeSender {
       greetingTimeout: SEND_TIMEOUT_MS,
       socketTimeout: SEND_TIMEOUT_MS,
     });
-    return (text) =>
+    return (text, subject = 'Your code') =>
       transport.sendMail({
         from: email.from,
         to: { name: '', address },
-        subject: 'Your code',
+        subject,
         text,
       });
   }
