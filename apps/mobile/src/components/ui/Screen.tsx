@@ -13,13 +13,20 @@ import { Text } from './Text';
 /** What the app shows under every header: the offline strip. */
 export const UnderHeader = createContext<ReactNode>(null);
 
-interface Props {
+interface HeaderProps {
   title?: string;
+  /** Stands in the title's place. */
+  middle?: ReactNode;
   /** The round button on the left. */
   leave?: 'back' | 'close' | 'none';
   onLeave?: () => void;
   /** Round buttons on the right. */
   actions?: ReactNode;
+}
+
+interface Props extends HeaderProps {
+  /** For a screen that has neither a title nor a way back. */
+  headless?: boolean;
   /** Pinned at the bottom, above the keyboard. */
   footer?: ReactNode;
   /** False for a body that scrolls by itself, such as a `List`. It then has no gutter. */
@@ -30,41 +37,20 @@ interface Props {
 
 /** Any screen that is not a tab. */
 export function Screen({
-  title,
-  leave = 'back',
-  onLeave = goBack,
-  actions,
+  headless,
   footer,
   scroll = true,
   onRefresh,
   children,
+  ...header
 }: Props) {
   const insets = useSafeAreaInsets();
   const underHeader = use(UnderHeader);
   return (
     <View role="main" style={styles.screen}>
       <KeyboardSafe>
-        <Inline style={[styles.header, { marginTop: insets.top }]}>
-          <View style={styles.side}>
-            {leave !== 'none' && (
-              <IconButton
-                icon={leave === 'back' ? 'arrow-left' : 'x'}
-                label={leave === 'back' ? 'Back' : 'Close'}
-                onPress={onLeave}
-              />
-            )}
-          </View>
-          <Text
-            role={title ? 'heading' : undefined}
-            variant="subheading"
-            center
-            numberOfLines={2}
-            style={styles.grow}
-          >
-            {title}
-          </Text>
-          <Inline style={styles.side}>{actions}</Inline>
-        </Inline>
+        <View style={{ height: insets.top + space.md }} />
+        {!headless && <Header {...header} />}
         {underHeader}
         <BottomClearance value={footer ? 0 : insets.bottom}>
           <View style={styles.grow}>
@@ -91,14 +77,45 @@ export function Screen({
   );
 }
 
+function Header({
+  title,
+  middle,
+  leave = 'back',
+  onLeave = goBack,
+  actions,
+}: HeaderProps) {
+  return (
+    <Inline style={styles.header}>
+      <View style={styles.side}>
+        {leave !== 'none' && (
+          <IconButton
+            icon={leave === 'back' ? 'arrow-left' : 'x'}
+            label={leave === 'back' ? 'Back' : 'Close'}
+            onPress={onLeave}
+          />
+        )}
+      </View>
+      <View style={styles.grow}>
+        {title ? (
+          <Text role="heading" variant="subheading" center numberOfLines={2}>
+            {title}
+          </Text>
+        ) : (
+          middle
+        )}
+      </View>
+      <Inline style={styles.side}>{actions}</Inline>
+    </Inline>
+  );
+}
+
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
   header: {
     paddingHorizontal: space.gutter,
-    paddingTop: space.md,
     paddingBottom: space.sm,
   },
-  side: { minWidth: sizes.target },
+  side: { minWidth: sizes.target, minHeight: sizes.target },
   grow: { flex: 1 },
   footer: { paddingHorizontal: space.gutter, paddingTop: space.md },
 });

@@ -1,0 +1,2 @@
+/** A phone app is already installed whole. Only a browser has to be told to keep a copy. */
+export function keepAppOffline() {}
