@@ -13,3 +13,7 @@ export const hasSocialFeatures = (
   account.role === 'youth' &&
   account.birthYear !== null &&
   leastAge(account.birthYear, now) >= SOCIAL_MIN_AGE;
+
+/** Members of this age or more, and members under `ADULT_AGE`, cannot find or befriend each other. */
+export const KEPT_APART_AGE = 21;
+export const ADULT_AGE = 18;
