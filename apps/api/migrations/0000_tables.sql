@@ -276,14 +276,26 @@ CREATE TABLE "activity_events" (
 	"source_id" uuid NOT NULL,
 	"created_at" timestamp(3) with time zone NOT NULL,
 	"removed_at" timestamp(3) with time zone,
+	"stamp" "xid8" DEFAULT pg_current_xact_id() NOT NULL,
+	"position" text DEFAULT (((extract(epoch from pg_postmaster_start_time()) * 1000)::bigint::text || '-' || to_regclass('users')::oid::text) || '_' || pg_current_snapshot()::text) NOT NULL,
 	CONSTRAINT "activity_events_type" CHECK ("activity_events"."type" in ('checked_in', 'interested', 'redeemed'))
 );
 --> statement-breakpoint
 CREATE TABLE "blocks" (
 	"blocker_id" uuid NOT NULL,
 	"blocked_id" uuid NOT NULL,
+	"handle" text NOT NULL,
+	"display_name" text NOT NULL,
 	"created_at" timestamp(3) with time zone NOT NULL,
 	CONSTRAINT "blocks_blocker_id_blocked_id_pk" PRIMARY KEY("blocker_id","blocked_id")
+);
+--> statement-breakpoint
+CREATE TABLE "feed_changes" (
+	"kind" text NOT NULL,
+	"about_id" uuid NOT NULL,
+	"stamp" "xid8" DEFAULT pg_current_xact_id() NOT NULL,
+	CONSTRAINT "feed_changes_about_id_kind_pk" PRIMARY KEY("about_id","kind"),
+	CONSTRAINT "feed_changes_kind" CHECK ("feed_changes"."kind" in ('subject', 'member', 'friends'))
 );
 --> statement-breakpoint
 CREATE TABLE "friendships" (
@@ -293,6 +305,7 @@ CREATE TABLE "friendships" (
 	"status" text NOT NULL,
 	"created_at" timestamp(3) with time zone NOT NULL,
 	"answered_at" timestamp(3) with time zone,
+	"withdrawn" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "friendships_status" CHECK ("friendships"."status" in ('pending', 'accepted', 'declined')),
 	CONSTRAINT "friendships_two_people" CHECK ("friendships"."requester_id" <> "friendships"."addressee_id")
 );
@@ -378,7 +391,11 @@ CREATE INDEX "redemptions_by_reward" ON "redemptions" USING btree ("reward_id","
 CREATE INDEX "rewards_live" ON "rewards" USING btree ("cost","id") WHERE "rewards"."status" = 'live';--> statement-breakpoint
 CREATE INDEX "rewards_by_partner" ON "rewards" USING btree ("partner_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "activity_events_by_source" ON "activity_events" USING btree ("source_id","type");--> statement-breakpoint
-CREATE INDEX "activity_events_by_user" ON "activity_events" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "activity_events_standing" ON "activity_events" USING btree ("user_id","created_at","id","type") WHERE "activity_events"."removed_at" is null;--> statement-breakpoint
+CREATE INDEX "activity_events_by_stamp" ON "activity_events" USING btree ("user_id","stamp");--> statement-breakpoint
+CREATE INDEX "activity_events_by_subject" ON "activity_events" USING btree ("ref_id");--> statement-breakpoint
+CREATE INDEX "activity_events_removed" ON "activity_events" USING btree ("removed_at") WHERE "activity_events"."removed_at" is not null;--> statement-breakpoint
+CREATE INDEX "feed_changes_by_stamp" ON "feed_changes" USING btree ("kind","stamp");--> statement-breakpoint
 CREATE UNIQUE INDEX "friendships_one_per_pair" ON "friendships" USING btree (least("requester_id", "addressee_id"),greatest("requester_id", "addressee_id"));--> statement-breakpoint
-CREATE INDEX "friendships_by_requester" ON "friendships" USING btree ("requester_id");--> statement-breakpoint
-CREATE INDEX "friendships_by_addressee" ON "friendships" USING btree ("addressee_id");
+CREATE INDEX "friendships_by_requester" ON "friendships" USING btree ("requester_id","status","addressee_id","answered_at");--> statement-breakpoint
+CREATE INDEX "friendships_by_addressee" ON "friendships" USING btree ("addressee_id","status","requester_id","answered_at");
