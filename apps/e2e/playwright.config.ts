@@ -1,12 +1,14 @@
 import { defineConfig } from '@playwright/test';
 import { browserLaunchOptions } from '@yvo/testbed';
-import { API_SOURCES, compileApiOnImport } from './support/api-compiler';
+import { resolve } from 'node:path';
+import { compileOnImport } from '../../scripts/compile-on-import';
 
-compileApiOnImport();
+const API_SOURCES = resolve(__dirname, '../api/src');
+compileOnImport(API_SOURCES);
 
 export default defineConfig({
   testDir: 'tests',
-  build: { external: [API_SOURCES] },
+  build: { external: [`${API_SOURCES}/**`] },
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   timeout: 180_000,

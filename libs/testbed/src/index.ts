@@ -1,4 +1,5 @@
 export * from './browser';
+export * from './build';
 export * from './ports';
 export * from './postgres';
 export * from './programs';

@@ -1,0 +1,1 @@
+export function compileOnImport(folder: string): void;
