@@ -2,12 +2,16 @@ import { Module, type DynamicModule } from '@nestjs/common';
 import { CoreModule, type Surroundings } from './common/core.module';
 import { AccountsModule } from './modules/accounts/accounts.module';
 import { ActivityModule } from './modules/activity/activity.module';
+import { AttendanceModule } from './modules/attendance/attendance.module';
 import { AuthModule } from './modules/auth/auth.module';
+import { CheckInsModule } from './modules/check-ins/check-ins.module';
 import { DecisionsModule } from './modules/decisions/decisions.module';
+import { GrowthModule } from './modules/growth/growth.module';
 import { HealthModule } from './modules/health/health.module';
 import { JobsModule } from './modules/jobs/jobs.module';
 import { LedgerModule } from './modules/ledger/ledger.module';
 import { NotificationsModule } from './modules/notifications/notifications.module';
+import { PathwaysModule } from './modules/pathways/pathways.module';
 import { PlacesModule } from './modules/places/places.module';
 import { PullModule } from './modules/pull/pull.module';
 import { RealtimeModule } from './modules/realtime/realtime.module';
@@ -21,6 +25,10 @@ import { SyncModule } from './modules/sync/sync.module';
     LedgerModule,
     NotificationsModule,
     ActivityModule,
+    CheckInsModule,
+    GrowthModule,
+    PathwaysModule,
+    AttendanceModule,
     AccountsModule,
     AuthModule,
     DecisionsModule,

@@ -1,4 +1,5 @@
-import type { IsoTime } from './common';
+import type { Person } from './account';
+import type { IsoTime, Page } from './common';
 
 export const CHECK_IN_STATUSES = ['pending', 'accepted', 'rejected'] as const;
 export type CheckInStatus = (typeof CHECK_IN_STATUSES)[number];
@@ -30,7 +31,7 @@ export interface CheckIn {
   capturedAt: IsoTime;
 }
 
-/** What an accepted check-in or task earned. */
+/** What an accepted check-in earned. `chips` leaves out the milestones' bonuses. */
 export interface Award {
   chips: number;
   streakWeeks: number;
@@ -40,4 +41,27 @@ export interface Award {
     title: string;
     chipBonus: number;
   }[];
+}
+
+export const ATTENDANCE_VIEWS = ['all', 'waiting', 'flagged'] as const;
+export type AttendanceView = (typeof ATTENDANCE_VIEWS)[number];
+
+/** An accepted check-in or a waiting "I was there", as the opportunity's staff see it. */
+export interface Attendee
+  extends
+    Pick<CheckIn, 'id' | 'method' | 'status' | 'capturedAt'>,
+    Omit<Person, 'id'> {
+  /** It implies impossible travel, and no moderator has closed the flag. */
+  flagged: boolean;
+}
+
+/** `GET /partner/opportunities/:id/check-ins`, earliest first. */
+export interface AttendancePage extends Page<Attendee> {
+  opportunity: {
+    title: string;
+    startAt: IsoTime;
+    endAt: IsoTime;
+    timeZone: string;
+  };
+  counts: { accepted: number; waiting: number; flagged: number };
 }

@@ -11,17 +11,22 @@ export interface ImpactFigures {
 export interface Impact {
   last30Days: ImpactFigures;
   allTime: ImpactFigures;
+  /** Everyone's, for all time, as counted every few minutes. */
   community: ImpactFigures;
 }
 
 export interface Progress {
   streakWeeks: number;
+  longestStreakWeeks: number;
   /** Oldest first. `weekStart` is the Monday, as `YYYY-MM-DD`. */
   weeks: { weekStart: string; chips: number; checkIns: number }[];
   milestones: {
     id: string;
     pathwayId: string;
     title: string;
+    pathwayTitle: string;
+    /** The bonus that was paid. */
+    chips: number;
     completedAt: IsoTime;
   }[];
 }

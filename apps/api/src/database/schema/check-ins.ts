@@ -5,6 +5,8 @@ import {
 } from '@yvo/contract';
 import { sql } from 'drizzle-orm';
 import {
+  boolean,
+  check,
   doublePrecision,
   index,
   integer,
@@ -28,6 +30,7 @@ export const checkIns = pgTable(
       .notNull()
       .references(() => opportunities.id),
     method: text({ enum: CHECK_IN_METHODS }).notNull().default('location'),
+    /** Kept for accepted check-ins only, and for 30 days. */
     lat: doublePrecision(),
     lng: doublePrecision(),
     accuracyM: doublePrecision(),
@@ -46,6 +49,15 @@ export const checkIns = pgTable(
     uniqueIndex('check_ins_one_accepted')
       .on(table.userId, table.opportunityId)
       .where(sql`${table.status} = 'accepted'`),
+    uniqueIndex('check_ins_one_claim')
+      .on(table.userId, table.opportunityId)
+      .where(sql`${table.status} = 'pending'`),
+    index('check_ins_weeks')
+      .on(table.userId, table.week)
+      .where(sql`${table.status} = 'accepted'`),
+    index('check_ins_with_position')
+      .on(table.capturedAt)
+      .where(sql`${table.lat} is not null`),
     index('check_ins_by_user').on(table.userId, table.capturedAt),
     index('check_ins_by_opportunity').on(
       table.opportunityId,
@@ -58,4 +70,17 @@ export const checkIns = pgTable(
         sql`${table.flaggedAt} is not null and ${table.flagClosedAt} is null`,
       ),
   ],
+);
+
+/** Everyone's impact, which a job counts so that no read has to. */
+export const communityImpact = pgTable(
+  'community_impact',
+  {
+    onlyRow: boolean().primaryKey().default(true),
+    hours: doublePrecision().notNull(),
+    attended: integer().notNull(),
+    serviceHours: doublePrecision().notNull(),
+    partnersHelped: integer().notNull(),
+  },
+  (table) => [check('community_impact_only_row', sql`${table.onlyRow}`)],
 );

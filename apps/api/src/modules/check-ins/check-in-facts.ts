@@ -1,0 +1,37 @@
+import type { Opportunity } from '@yvo/contract';
+import { LONGEST_TRAVEL_HOURS, type Sighting, type Venue } from '@yvo/rules';
+import { sql } from 'drizzle-orm';
+import { statement } from '../../database/statement';
+import { nextCheckInTasks, type NextTask } from '../pathways/pathway-progress';
+
+/** All that deciding and paying one check-in depends on. */
+export interface CheckInFacts
+  extends Venue, Pick<Opportunity, 'title' | 'chipValue' | 'timeZone'> {
+  alreadyCheckedIn: boolean;
+  claimWaiting: boolean;
+  weeks: number[];
+  sightings: (Sighting & { id: string })[];
+  nextTasks: NextTask[];
+}
+
+/** No row for an opportunity that members have never been shown. Read it with the member locked. */
+export const selectFacts = statement<
+  { userId: string; opportunityId: string; capturedAt: string },
+  CheckInFacts
+>(({ userId, opportunityId, capturedAt }) => {
+  const has = (status: string) =>
+    sql`exists (select from check_ins where user_id = ${userId} and opportunity_id = ${opportunityId} and status = ${status})`;
+  const travel = sql`make_interval(hours => ${LONGEST_TRAVEL_HOURS})`;
+  return sql`
+    select o.status, o.partner_id as "partnerId", o.lat, o.lng, o.check_in_radius_m as "checkInRadiusM",
+      o.start_at as "startAt", o.end_at as "endAt", o.title, o.chip_value as "chipValue", o.time_zone as "timeZone",
+      ${has('accepted')} as "alreadyCheckedIn", ${has('pending')} as "claimWaiting",
+      to_json(array(select week from check_ins where user_id = ${userId} and status = 'accepted')) as weeks,
+      to_json(array(
+        select json_build_object('id', id, 'lat', lat, 'lng', lng, 'capturedAt', captured_at) from check_ins
+        where user_id = ${userId} and status = 'accepted' and num_nulls(lat) = 0
+          and captured_at between ${capturedAt}::timestamptz - ${travel} and ${capturedAt}::timestamptz + ${travel}
+      )) as sightings,
+      ${nextCheckInTasks(userId, sql`o.tags`)} as "nextTasks"
+    from opportunities o where o.id = ${opportunityId} and o.published_at is not null`;
+});

@@ -1,0 +1,216 @@
+import { Injectable } from '@nestjs/common';
+import {
+  links,
+  type CheckIn,
+  type CheckInItem,
+  type ClaimItem,
+  type RejectCode,
+} from '@yvo/contract';
+import {
+  checkInWindow,
+  DAY_MS,
+  isImpossibleTravel,
+  judgeCheckIn,
+  MINUTE_MS,
+  refusalReason,
+  weekIndex,
+  type Position,
+} from '@yvo/rules';
+import { and, eq, inArray, isNotNull, isNull, lte, sql } from 'drizzle-orm';
+import type { Account } from '../../common/access';
+import { Clock } from '../../common/clock';
+import { Database, type Tx } from '../../database/database';
+import { users } from '../../database/schema/accounts';
+import { checkIns } from '../../database/schema/check-ins';
+import { statement } from '../../database/statement';
+import { Notifier } from '../notifications/notifier';
+import { LiveUpdates } from '../realtime/live-updates';
+import { ACCEPTED, rejected, type SyncAnswer } from '../sync/sync.service';
+import { selectFacts, type CheckInFacts } from './check-in-facts';
+import { CheckInPayout, type Attendance } from './check-in-payout';
+
+// An hour short of 30 days, since the job runs hourly.
+const KEEP_POSITION_MS = 30 * DAY_MS - 60 * MINUTE_MS;
+/** After this long the member has left the result screen, so a refusal is sent to them. */
+const LATER_SYNC_MS = MINUTE_MS;
+
+type NewRow = Attendance &
+  Pick<CheckIn, 'method' | 'status' | 'rejectCode' | 'capturedAt'> &
+  Partial<Omit<Position, 'mocked'>> & { now: string };
+
+const insertRow = statement<NewRow, { id: string }>(
+  (p) => sql`
+    insert into check_ins (id, user_id, opportunity_id, method, status, reject_code, captured_at, week, lat, lng, accuracy_m, synced_at)
+    values (${p.id}, ${p.userId}, ${p.opportunityId}, ${p.method}, ${p.status}, ${p.rejectCode}, ${p.capturedAt}, ${p.week},
+      ${p.lat}, ${p.lng}, ${p.accuracyM}, ${p.now})
+    on conflict (id) do nothing returning id`,
+);
+
+const ID_TAKEN: SyncAnswer = {
+  ...rejected('invalid'),
+  fields: { id: 'This id is taken. Make a new one.' },
+};
+
+@Injectable()
+export class CheckInsService {
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+    private readonly payout: CheckInPayout,
+    private readonly notifier: Notifier,
+    private readonly live: LiveUpdates,
+  ) {}
+
+  /** Decides a check-in or an "I was there", with the member locked. */
+  async answer(
+    tx: Tx,
+    member: Pick<Account, 'id' | 'partnerId'>,
+    item: CheckInItem | ClaimItem,
+  ): Promise<SyncAnswer> {
+    const { id, opportunityId } = item;
+    const userId = member.id;
+    const position = item.kind === 'checkin' ? item : null;
+    const madeAt = item.kind === 'checkin' ? item.capturedAt : item.createdAt;
+    const facts = await tx.first(selectFacts, {
+      userId,
+      opportunityId,
+      capturedAt: madeAt,
+    });
+    // Unknown and unvetted look the same, and leave no row that could name them.
+    if (!facts) return rejected('cancelled');
+
+    const now = this.clock.now().getTime();
+    const rejectCode = judgeCheckIn(
+      {
+        venue: facts,
+        memberPartnerId: member.partnerId,
+        alreadyCheckedIn:
+          facts.alreadyCheckedIn || (!position && facts.claimWaiting),
+        capturedAt: Date.parse(madeAt),
+        position,
+      },
+      now,
+    );
+    // A claim made days later still belongs to the week of the event.
+    const capturedAt = Math.min(
+      Date.parse(madeAt),
+      position ? Infinity : checkInWindow(facts).closesAt,
+    );
+    const row: NewRow = {
+      id,
+      userId,
+      opportunityId,
+      method: position ? 'location' : 'staff',
+      status: rejectCode ? 'rejected' : position ? 'accepted' : 'pending',
+      rejectCode,
+      capturedAt: new Date(capturedAt).toISOString(),
+      week: weekIndex(capturedAt, facts.timeZone),
+      now: new Date(now).toISOString(),
+      ...(position &&
+        !rejectCode && {
+          lat: position.lat,
+          lng: position.lng,
+          accuracyM: position.accuracyM,
+        }),
+    };
+    if (!(await tx.first(insertRow, row))) return ID_TAKEN;
+
+    if (position && !rejectCode) {
+      await this.flagTravel(tx, position, facts);
+      if (facts.claimWaiting) await this.dropClaim(tx, row);
+      return { ...ACCEPTED, award: await this.payout.pay(tx, row, facts) };
+    }
+    tx.afterCommit(() => this.live.changed(userId, 'checkIns'));
+    if (!rejectCode) {
+      await this.askStaff(tx, opportunityId, facts);
+      return ACCEPTED;
+    }
+    if (now - Date.parse(madeAt) > LATER_SYNC_MS)
+      await this.tellRefusal(tx, row, rejectCode, facts.title);
+    return rejected(rejectCode);
+  }
+
+  tellRefusal(
+    tx: Tx,
+    { id, userId, method }: Pick<NewRow, 'id' | 'userId' | 'method'>,
+    rejectCode: RejectCode,
+    title: string,
+  ): Promise<void> {
+    return this.notifier.send(tx, userId, {
+      type: 'notice',
+      title: "A check-in didn't count",
+      body: `${title}: ${refusalReason(rejectCode, method)}`,
+      target: links.checkIn(id),
+    });
+  }
+
+  async eraseOldPositions(): Promise<void> {
+    await this.db.orm
+      .update(checkIns)
+      .set({ lat: null, lng: null, accuracyM: null })
+      .where(
+        and(
+          isNotNull(checkIns.lat),
+          lte(checkIns.capturedAt, this.clock.iso(-KEEP_POSITION_MS)),
+        ),
+      );
+  }
+
+  private async flagTravel(
+    tx: Tx,
+    item: CheckInItem,
+    { sightings }: CheckInFacts,
+  ): Promise<void> {
+    const others = sightings.filter((other) => isImpossibleTravel(item, other));
+    if (others.length === 0) return;
+    await tx.orm
+      .update(checkIns)
+      .set({ flaggedAt: this.clock.iso(), flagClosedAt: null })
+      .where(
+        inArray(
+          checkIns.id,
+          [item, ...others].map(({ id }) => id),
+        ),
+      );
+  }
+
+  /** The position got through after all, so staff have nothing left to confirm. */
+  private async dropClaim(
+    tx: Tx,
+    { userId, opportunityId }: Attendance,
+  ): Promise<void> {
+    await tx.orm
+      .update(checkIns)
+      .set({ status: 'rejected', rejectCode: 'duplicate' })
+      .where(
+        and(
+          eq(checkIns.userId, userId),
+          eq(checkIns.opportunityId, opportunityId),
+          eq(checkIns.status, 'pending'),
+        ),
+      );
+  }
+
+  /** One notice a day for an opportunity, however many members ask. */
+  private async askStaff(
+    tx: Tx,
+    opportunityId: string,
+    { partnerId, title }: CheckInFacts,
+  ): Promise<void> {
+    const staff = await tx.orm
+      .select({ id: users.id })
+      .from(users)
+      .where(and(eq(users.partnerId, partnerId), isNull(users.suspendedAt)));
+    await this.notifier.send(
+      tx,
+      staff.map(({ id }) => id),
+      {
+        type: 'notice',
+        title: 'Attendance to confirm',
+        body: `A member says they were at ${title}. Confirm or decline it in the check-in list.`,
+        target: links.attendance(opportunityId),
+        onceKey: `claims:${opportunityId}:${this.clock.iso().slice(0, 10)}`,
+      },
+    );
+  }
+}

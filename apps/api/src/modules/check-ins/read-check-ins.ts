@@ -1,0 +1,52 @@
+import type { CheckIn, Page, PageQuery } from '@yvo/contract';
+import { sql, type SQL } from 'drizzle-orm';
+import { readTimeCursor, toPage } from '../../common/paging';
+import type { Queries } from '../../database/database';
+import { statement } from '../../database/statement';
+
+// A claim lapses when its opportunity is cancelled.
+const LAPSED = sql`c.status = 'pending' and o.status = 'cancelled'`;
+
+const describe = (rows: SQL) => sql`
+  select c.id, c.opportunity_id as "opportunityId", o.title as "opportunityTitle", p.name as "partnerName",
+    o.chip_value as "chipValue", c.method, c.captured_at as "capturedAt",
+    case when ${LAPSED} then 'rejected' else c.status end as status,
+    case when ${LAPSED} then 'cancelled' else c.reject_code end as "rejectCode"
+  from (${rows}) c join opportunities o on o.id = c.opportunity_id join partners p on p.id = o.partner_id
+  order by c.captured_at desc, c.id desc`;
+
+const selectPage = statement<
+  { userId: string; cursorAt: string; cursorId: string; take: number },
+  CheckIn
+>((p) =>
+  describe(sql`
+    select * from check_ins where user_id = ${p.userId} and (captured_at, id) < (${p.cursorAt}, ${p.cursorId})
+    order by captured_at desc, id desc limit ${p.take}`),
+);
+
+const selectOne = statement<{ userId: string; id: string }, CheckIn>((p) =>
+  describe(
+    sql`select * from check_ins where id = ${p.id} and user_id = ${p.userId}`,
+  ),
+);
+
+export const byCaptureTime = (row: Pick<CheckIn, 'capturedAt' | 'id'>) => [
+  row.capturedAt,
+  row.id,
+];
+
+export async function readCheckIns(
+  queries: Queries,
+  userId: string,
+  { cursor, limit }: PageQuery & { limit: number },
+): Promise<Page<CheckIn>> {
+  const rows = await queries.all(selectPage, {
+    userId,
+    ...readTimeCursor(cursor, 'newest'),
+    take: limit + 1,
+  });
+  return toPage(rows, limit, byCaptureTime);
+}
+
+export const readCheckIn = (queries: Queries, userId: string, id: string) =>
+  queries.first(selectOne, { userId, id });
