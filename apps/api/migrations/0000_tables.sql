@@ -73,6 +73,15 @@ CREATE TABLE "check_ins" (
 	CONSTRAINT "check_ins_status" CHECK ("check_ins"."status" in ('pending', 'accepted', 'rejected'))
 );
 --> statement-breakpoint
+CREATE TABLE "community_impact" (
+	"only_row" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"hours" double precision NOT NULL,
+	"attended" integer NOT NULL,
+	"service_hours" double precision NOT NULL,
+	"partners_helped" integer NOT NULL,
+	CONSTRAINT "community_impact_only_row" CHECK ("community_impact"."only_row")
+);
+--> statement-breakpoint
 CREATE TABLE "chip_ledger" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -367,6 +376,9 @@ CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statem
 CREATE INDEX "users_by_partner" ON "users" USING btree ("partner_id") WHERE "users"."partner_id" is not null;--> statement-breakpoint
 CREATE INDEX "users_to_erase" ON "users" USING btree ("deleted_at") WHERE "users"."deleted_at" is not null and "users"."erased_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "check_ins_one_accepted" ON "check_ins" USING btree ("user_id","opportunity_id") WHERE "check_ins"."status" = 'accepted';--> statement-breakpoint
+CREATE UNIQUE INDEX "check_ins_one_claim" ON "check_ins" USING btree ("user_id","opportunity_id") WHERE "check_ins"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "check_ins_weeks" ON "check_ins" USING btree ("user_id","week") WHERE "check_ins"."status" = 'accepted';--> statement-breakpoint
+CREATE INDEX "check_ins_with_position" ON "check_ins" USING btree ("captured_at") WHERE "check_ins"."lat" is not null;--> statement-breakpoint
 CREATE INDEX "check_ins_by_user" ON "check_ins" USING btree ("user_id","captured_at");--> statement-breakpoint
 CREATE INDEX "check_ins_by_opportunity" ON "check_ins" USING btree ("opportunity_id","captured_at","id");--> statement-breakpoint
 CREATE INDEX "check_ins_open_flags" ON "check_ins" USING btree ("flagged_at") WHERE "check_ins"."flagged_at" is not null and "check_ins"."flag_closed_at" is null;--> statement-breakpoint
