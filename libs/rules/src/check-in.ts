@@ -24,7 +24,6 @@ export type Venue = Times &
   Pick<Opportunity, 'status' | 'partnerId' | 'lat' | 'lng' | 'checkInRadiusM'>;
 export type Position = Pick<
   CheckInItem,
-  CheckInMethod,
   'lat' | 'lng' | 'accuracyM' | 'mocked'
 >;
 

@@ -16,6 +16,7 @@ export interface Attendance {
   id: string;
   userId: string;
   opportunityId: string;
+  capturedAt: string;
   week: number;
 }
 
@@ -44,7 +45,7 @@ export class CheckInPayout {
   /** `facts` were read before the check-in was accepted. */
   async pay(
     tx: Tx,
-    { id, userId, opportunityId, week }: Attendance,
+    { id, userId, opportunityId, capturedAt, week }: Attendance,
     facts: CheckInFacts,
   ): Promise<Award> {
     await this.ledger.post(tx, {
@@ -60,6 +61,7 @@ export class CheckInPayout {
       type: 'checked_in',
       refId: opportunityId,
       sourceId: id,
+      at: capturedAt,
     });
     tx.afterCommit(() =>
       this.live.changed(

@@ -35,7 +35,7 @@ const KEEP_POSITION_MS = 30 * DAY_MS - 60 * MINUTE_MS;
 const LATER_SYNC_MS = MINUTE_MS;
 
 type NewRow = Attendance &
-  Pick<CheckIn, 'method' | 'status' | 'rejectCode' | 'capturedAt'> &
+  Pick<CheckIn, 'method' | 'status' | 'rejectCode'> &
   Partial<Omit<Position, 'mocked'>> & { now: string };
 
 const insertRow = statement<NewRow, { id: string }>(
