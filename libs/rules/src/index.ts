@@ -4,6 +4,7 @@ export * from './distance';
 export * from './fields';
 export * from './milestone';
 export * from './profile';
+export * from './reminder';
 export * from './streak';
 export * from './text';
 export * from './time';

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
 import { stores } from './instance';
 
 /** Milliseconds since 1970, corrected by the server's time. Use it in place of `Date.now()`. */
@@ -22,3 +23,7 @@ export function useNow(everyMs: number): number {
   }, [everyMs]);
   return time;
 }
+
+/** How far the server's clock is ahead of the device's, for handing a time to the system. */
+export const useClockOffset = () =>
+  useStore(stores.clock.store, (state) => state.offsetMs);

@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import { index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant, oneOf, primaryId } from '../columns';
 import { users } from './accounts';
+import { opportunities } from './opportunities';
 
 export const notifications = pgTable(
   'notifications',
@@ -24,6 +25,7 @@ export const notifications = pgTable(
   (table) => [
     oneOf('notifications_type', table.type, NOTIFICATION_TYPES),
     index('notifications_by_user').on(table.userId, table.createdAt, table.id),
+    index('notifications_by_age').on(table.createdAt),
     index('notifications_unread')
       .on(table.userId)
       .where(sql`${table.readAt} is null`),
@@ -35,3 +37,10 @@ export const notifications = pgTable(
       .where(sql`${table.onceKey} is not null`),
   ],
 );
+
+/** Opportunities that members nearby have been told of. */
+export const announcedOpportunities = pgTable('announced_opportunities', {
+  opportunityId: uuid()
+    .primaryKey()
+    .references(() => opportunities.id),
+});

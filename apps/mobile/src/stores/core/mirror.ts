@@ -7,7 +7,7 @@ import {
   type MirrorRows,
   type MirrorState,
 } from './held';
-import { createTurns } from './inTurn';
+import { createTurns } from '@/lib/inTurn';
 import { createMirrorDisk } from './mirrorDisk';
 
 // Long enough for the animation that follows a touch to end first.

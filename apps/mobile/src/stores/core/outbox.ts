@@ -1,7 +1,7 @@
 import type { SyncItem, SyncResult } from '@yvo/contract';
 import { createStore } from 'zustand/vanilla';
 import type { KeyValueStorage } from '@/device/ports';
-import { createTurns } from './inTurn';
+import { createTurns } from '@/lib/inTurn';
 import { outboxPrefix, under } from './keys';
 import type { Mirror } from './mirror';
 import { parseStored } from './parseStored';

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import type { KeyValueStorage } from '@/device/ports';
-import { createTurns } from './inTurn';
+import { createTurns } from '@/lib/inTurn';
 import { savedPrefix, under } from './keys';
 import type { Mirror } from './mirror';
 import { parseStored } from './parseStored';

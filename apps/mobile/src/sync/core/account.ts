@@ -1,7 +1,7 @@
 import { bearer, type Client } from '@/api/createClient';
 import type { Credentials, TokenStore } from '@/device/ports';
 import type { Stores } from '@/stores/core/createStores';
-import { createTurns } from '@/stores/core/inTurn';
+import { createTurns } from '@/lib/inTurn';
 
 interface AccountParts {
   stores: Stores;

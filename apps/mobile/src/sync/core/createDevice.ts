@@ -1,4 +1,5 @@
 import type { LiveEvents, PullView } from '@yvo/contract';
+import { idField } from '@yvo/rules';
 import type { Client } from '@/api/createClient';
 import type {
   Credentials,
@@ -165,7 +166,10 @@ export function createDevice(options: DeviceOptions) {
     },
 
     /** Brings an opportunity opened by a link into the mirror, wherever it is. */
-    includeOpportunity(id: string) {
+    async includeOpportunity(link: string): Promise<boolean> {
+      const reading = idField.read(link);
+      if ('error' in reading) return true;
+      const id = reading.value;
       const opened = saved.read(VIEW).openedIds ?? [];
       return setView({
         openedIds: opened.includes(id)

@@ -6,6 +6,7 @@ import {
   type PullView,
 } from '@yvo/contract';
 import type { AxiosInstance } from 'axios';
+import { ApiFailure } from '@/api/failure';
 import type { Stores } from '@/stores/core/createStores';
 import type {
   Held,
@@ -38,11 +39,17 @@ export function createPuller(api: AxiosInstance, stores: Stores) {
   let overtaking: { name: MirrorName; patch: Patch }[] | undefined;
 
   async function post(request: PullRequest, signal: AbortSignal) {
-    const { data } = await api.post<PullReply>(
-      '/pull',
-      { ...request, view: saved.read(VIEW) },
-      { signal, ...(request.probe ? {} : { timeout: PULL_TIMEOUT_MS }) },
-    );
+    const view = request.collections.opportunities && saved.read(VIEW);
+    const patience = request.probe ? {} : { timeout: PULL_TIMEOUT_MS };
+    const { data } = await api
+      .post<PullReply>('/pull', { ...request, view }, { signal, ...patience })
+      .catch(async (error: unknown) => {
+        // The view is saved, so one that the server cannot read would fail every later pull too.
+        if (error instanceof ApiFailure && error.fields?.view) {
+          await saved.save(VIEW, VIEW.initial);
+        }
+        throw error;
+      });
     if (signal.aborted) throw new Error('The pull was called off.');
     clock.observe(data.serverTime);
     return data;
