@@ -4,7 +4,7 @@ import axios, {
   AxiosError,
   type InternalAxiosRequestConfig,
 } from 'axios';
-import { NodeWebSocket } from 'socket.io-client';
+import { NodeWebSocket } from 'engine.io-client';
 
 /** What becomes of one request. `portal` is a Wi-Fi sign-in page that answers 200 with HTML. */
 export type Fate =
