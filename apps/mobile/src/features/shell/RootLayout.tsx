@@ -11,6 +11,7 @@ import { UiRoot } from '@/components/ui/UiRoot';
 import { colors, fonts } from '@/constants/tokens';
 import { setCrashUser } from '@/device/crashReports';
 import { keepAppOffline } from '@/device/offlineCopy';
+import { Arrivals } from '@/features/notifications/Arrivals';
 import { useSession } from '@/stores/session';
 import { startApp } from '@/sync/account';
 import { AccountGate } from './AccountGate';
@@ -59,6 +60,7 @@ export function RootLayout() {
           </UnderHeader>
         </AccountGate>
       </UiRoot>
+      <Arrivals />
     </ThemeProvider>
   );
 }
