@@ -11,10 +11,12 @@ import { HealthModule } from './modules/health/health.module';
 import { JobsModule } from './modules/jobs/jobs.module';
 import { LedgerModule } from './modules/ledger/ledger.module';
 import { NotificationsModule } from './modules/notifications/notifications.module';
+import { OpportunitiesModule } from './modules/opportunities/opportunities.module';
 import { PathwaysModule } from './modules/pathways/pathways.module';
 import { PlacesModule } from './modules/places/places.module';
 import { PullModule } from './modules/pull/pull.module';
 import { RealtimeModule } from './modules/realtime/realtime.module';
+import { SwipesModule } from './modules/swipes/swipes.module';
 import { SyncModule } from './modules/sync/sync.module';
 
 // Express tries routes in this order, so the busiest come first.
@@ -22,6 +24,8 @@ import { SyncModule } from './modules/sync/sync.module';
   imports: [
     SyncModule,
     PullModule,
+    OpportunitiesModule,
+    SwipesModule,
     LedgerModule,
     NotificationsModule,
     ActivityModule,

@@ -1,6 +1,6 @@
 import type { Me, Person } from './account';
 import type { CheckIn } from './check-in';
-import type { IsoTime } from './common';
+import type { Coordinates, IsoTime } from './common';
 import type { Friendship } from './friendship';
 import type { Impact, Progress, ServiceRecordRow } from './growth';
 import type { LedgerEntry } from './ledger';
@@ -51,6 +51,8 @@ export interface PullView {
   filter?: DiscoverFilter;
   /** Opportunities opened by a link, which may lie outside the radius. */
   openedIds?: string[];
+  /** The device's position, rounded to about 1 km, which brings what is on around it. */
+  here?: Coordinates;
 }
 
 export interface HeldCollection {

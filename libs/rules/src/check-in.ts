@@ -11,7 +11,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from './time';
 
 const OPENS_BEFORE_START_MS = 30 * MINUTE_MS;
 const CLOCK_SLACK_MS = 5 * MINUTE_MS;
-const LATE_ARRIVAL_MS = 7 * DAY_MS;
+export const LATE_ARRIVAL_MS = 7 * DAY_MS;
 const MAX_TRAVEL_M_PER_HOUR = 200_000;
 
 /** The most that a poor fix adds to the check-in radius. */

@@ -1,5 +1,6 @@
 export * from './age';
 export * from './check-in';
+export * from './discover';
 export * from './distance';
 export * from './fields';
 export * from './milestone';

@@ -1,5 +1,5 @@
 // Letters whose accent is part of the glyph, which Unicode does not decompose.
-const PLAIN_LETTERS: Record<string, string> = {
+export const PLAIN_LETTERS: Record<string, string> = {
   ß: 'ss',
   æ: 'ae',
   œ: 'oe',

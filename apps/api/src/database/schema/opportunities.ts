@@ -1,6 +1,7 @@
 import {
   OPPORTUNITY_STATUSES,
   SWIPE_DIRECTIONS,
+  TAGS,
   type Tag,
 } from '@yvo/contract';
 import { sql } from 'drizzle-orm';
@@ -11,11 +12,12 @@ import {
   integer,
   numeric,
   pgTable,
+  primaryKey,
   text,
-  uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instant, oneOf, primaryId } from '../columns';
+import { cellOf, foldedText } from '../search-sql';
 import { partners, users } from './accounts';
 
 export const opportunities = pgTable(
@@ -48,6 +50,24 @@ export const opportunities = pgTable(
     publishedAt: instant(),
     interestCount: integer().notNull().default(0),
     createdAt: instant().notNull(),
+    mapCell: integer()
+      .notNull()
+      .generatedAlwaysAs(cellOf(sql`lat`, sql`lng`)),
+    /** One bit for each of `TAGS`, so that ranking counts bits and unpacks no arrays. */
+    tagBits: integer()
+      .notNull()
+      .generatedAlwaysAs(
+        sql.raw(
+          TAGS.map(
+            (tag, bit) => `('${tag}' = any(tags))::int * ${2 ** bit}`,
+          ).join(' + '),
+        ),
+      ),
+    searchText: text()
+      .notNull()
+      .generatedAlwaysAs(
+        foldedText(sql`title || ' ' || address || ' ' || description`),
+      ),
   },
   (table) => [
     oneOf('opportunities_status', table.status, OPPORTUNITY_STATUSES),
@@ -72,13 +92,18 @@ export const opportunities = pgTable(
       table.status,
       table.startAt,
     ),
+    index('opportunities_by_place')
+      .on(table.mapCell, table.endAt)
+      .where(sql`${table.status} = 'published'`),
   ],
 );
 
+/** A member's latest word on an opportunity. A removed one stays, so that an older swipe cannot bring it back. */
 export const swipes = pgTable(
   'swipes',
   {
-    id: uuid().primaryKey(),
+    /** New with each swipe, and the source of its feed event. */
+    id: uuid().notNull().defaultRandom(),
     userId: uuid()
       .notNull()
       .references(() => users.id),
@@ -88,12 +113,18 @@ export const swipes = pgTable(
     direction: text({ enum: SWIPE_DIRECTIONS }).notNull(),
     createdAt: instant().notNull(),
     removedAt: instant(),
+    /** The opportunity's end, kept by triggers, so that reads skip years of old swipes. */
+    endAt: instant()
+      .notNull()
+      .default(sql`'infinity'`),
   },
   (table) => [
     oneOf('swipes_direction', table.direction, SWIPE_DIRECTIONS),
-    uniqueIndex('swipes_one_live')
-      .on(table.userId, table.opportunityId)
-      .where(sql`${table.removedAt} is null`),
+    primaryKey({
+      name: 'swipes_one_each',
+      columns: [table.opportunityId, table.userId],
+    }),
+    index('swipes_by_member').on(table.userId, table.endAt),
     index('swipes_live_interests')
       .on(table.opportunityId, table.userId)
       .where(

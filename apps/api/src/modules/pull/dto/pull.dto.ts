@@ -38,13 +38,17 @@ const heldField = optional(
   }),
 );
 
+const positionField = optional(
+  objectField({ lat: latitudeField, lng: longitudeField }),
+);
+
 const filterField = objectField<DiscoverFilter>({
   tags: optional(listField(tagField, { max: TAGS.length })),
   from: optional(instantField),
   to: optional(instantField),
   withinKm: optional(numberField({ min: 0.1, max: 50 })),
   serviceOnly: optional(flagField),
-  near: optional(objectField({ lat: latitudeField, lng: longitudeField })),
+  near: positionField,
   text: optional(textField({ min: 0, max: 80 })),
 });
 
@@ -63,6 +67,7 @@ export class PullDto implements PullRequest {
       objectField<PullView>({
         filter: optional(filterField),
         openedIds: optional(listField(idField, { max: MAX_OPENED_IDS })),
+        here: positionField,
       }),
     ),
   )

@@ -1,0 +1,82 @@
+import { TAGS, type DiscoverFilter, type Tag } from '@yvo/contract';
+import { searchArea, searchWords, type Area } from '@yvo/rules';
+import { sql, type SQL } from 'drizzle-orm';
+import type { Member } from '../../common/access';
+import {
+  cellsOf,
+  foldedText,
+  haversine,
+  haversineOfMetres,
+} from '../../database/search-sql';
+import type { Placeholders } from '../../database/statement';
+
+// The SQL form of `opportunityMatcher` and `rankOpportunities`, over `opportunities o`.
+
+export const tagBitsOf = (tags: readonly Tag[]) =>
+  tags.reduce((bits, tag) => bits | (1 << TAGS.indexOf(tag)), 0);
+
+export const areaParams = (area: Area) => ({
+  cells: cellsOf(area),
+  lat: area.lat,
+  lng: area.lng,
+  reach: haversineOfMetres(area.radiusM),
+});
+export type AreaParams = ReturnType<typeof areaParams> & { now: string };
+
+export const seekerParams = (
+  member: Member,
+  filter: DiscoverFilter,
+  now: string,
+) => ({
+  ...areaParams(searchArea(member, filter)),
+  userId: member.id,
+  interestBits: tagBitsOf(member.interestTags),
+  now,
+});
+export type SeekerParams = ReturnType<typeof seekerParams>;
+
+export const filterParams = (filter: DiscoverFilter) => ({
+  filterBits: tagBitsOf(filter.tags ?? []),
+  from: filter.from ?? '-infinity',
+  to: filter.to ?? 'infinity',
+  serviceOnly: filter.serviceOnly ?? false,
+  words: searchWords(filter.text),
+});
+export type FilterParams = ReturnType<typeof filterParams>;
+
+export const remoteness = (p: Placeholders<AreaParams>) =>
+  haversine(
+    { lat: sql`${p.lat}::float8`, lng: sql`${p.lng}::float8` },
+    { lat: sql`o.lat`, lng: sql`o.lng` },
+  );
+
+export const liveInArea = (p: Placeholders<AreaParams>) => sql`
+  o.status = 'published' and o.map_cell = any(${p.cells}::int[]) and o.end_at > ${p.now}
+  and ${remoteness(p)} <= ${p.reach}`;
+
+export const inStack = (p: Placeholders<SeekerParams>) => sql`
+  o.start_at > ${p.now}
+  and o.id not in (
+    select opportunity_id from swipes where user_id = ${p.userId} and end_at > ${p.now} and removed_at is null)
+  and ${liveInArea(p)}`;
+
+export const throughFilter = (p: Placeholders<FilterParams>) => sql`
+  (${p.filterBits}::int = 0 or o.tag_bits & ${p.filterBits} <> 0)
+  and o.end_at > ${p.from} and o.start_at < ${p.to}
+  and (not ${p.serviceOnly} or o.service_hours > 0)`;
+
+/** Needs `partnerNames` among the query's common tables. */
+export const hasWords = (p: Placeholders<FilterParams>) => sql`
+  not exists (
+    select from unnest(${p.words}::text[]) word
+    where strpos(o.search_text, word) = 0 and strpos(array_to_string(o.tags, ' '), word) = 0
+      and (o.partner_id, word) not in (select id, word from named_partners))`;
+
+export const partnerNames = (p: Placeholders<FilterParams>) => sql`
+  named_partners as materialized (
+    select id, word from partners, unnest(${p.words}::text[]) word
+    where strpos(${foldedText(sql`name`)}, word) > 0)`;
+
+/** Negative, so that a whole rank ascends and a cursor is one row comparison. */
+export const tagRank = (p: Placeholders<SeekerParams>): SQL =>
+  sql`-bit_count((o.tag_bits & ${p.interestBits})::bit(32))`;

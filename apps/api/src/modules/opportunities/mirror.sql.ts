@@ -1,0 +1,101 @@
+import type { DiscoverFilter, Opportunity } from '@yvo/contract';
+import { CARDS_KEPT_OFFLINE } from '@yvo/rules';
+import { sql, type SQL } from 'drizzle-orm';
+import type { Member } from '../../common/access';
+import type { Queries } from '../../database/database';
+import { statement, type Placeholders } from '../../database/statement';
+import { cards, sharingFriends, type ViewerParams } from './card.sql';
+import {
+  filterParams,
+  hasWords,
+  inStack,
+  liveInArea,
+  partnerNames,
+  remoteness,
+  seekerParams,
+  tagRank,
+  throughFilter,
+  type AreaParams,
+  type FilterParams,
+  type SeekerParams,
+} from './matching.sql';
+
+/** The most rows that each reason brings into a mirror. */
+export const KEPT = {
+  interests: 300,
+  swipes: 100,
+  attended: 60,
+  onSoon: 40,
+  friends: 60,
+  found: 100,
+  // The device pulls again before it has swiped through the spare ones.
+  stack: CARDS_KEPT_OFFLINE + 30,
+};
+
+const ids = <Params>(build: (p: Placeholders<Params>) => SQL) =>
+  statement<Params, { id: string }>(build);
+
+export const interests = ids<{ userId: string; since: string }>(
+  (p) => sql`
+    select opportunity_id as id from swipes
+    where user_id = ${p.userId} and end_at > ${p.since} and removed_at is null and direction = 'interest'
+    order by end_at, opportunity_id limit ${KEPT.interests}`,
+);
+
+// Undo needs the latest swipes whichever way they went, and the list can reverse a pass.
+export const latestSwipes = ids<ViewerParams>(
+  (p) => sql`
+    select opportunity_id as id from swipes
+    where user_id = ${p.userId} and end_at > ${p.now} and removed_at is null
+    order by created_at desc, opportunity_id limit ${KEPT.swipes}`,
+);
+
+export const startingBy = ids<AreaParams & { by: string }>(
+  (p) => sql`
+    select o.id from opportunities o where o.start_at <= ${p.by} and ${liveInArea(p)}
+    order by ${remoteness(p)}, o.id limit ${KEPT.onSoon}`,
+);
+
+export const friendsInterests = ids<ViewerParams>(
+  (p) => sql`
+    select s.opportunity_id as id from ${sharingFriends(p)} friend
+    join swipes s on s.user_id = friend.id and s.end_at > ${p.now} and s.removed_at is null and s.direction = 'interest'
+    group by 1 order by max(s.created_at) desc, 1 limit ${KEPT.friends}`,
+);
+
+const stack = ids<SeekerParams & FilterParams>(
+  (p) => sql`
+    select o.id from opportunities o where ${throughFilter(p)} and ${inStack(p)}
+    order by ${tagRank(p)}, o.start_at, o.id limit ${KEPT.stack}`,
+);
+
+const found = ids<SeekerParams & FilterParams>(
+  (p) => sql`
+    with ${partnerNames(p)}
+    select o.id from opportunities o where ${throughFilter(p)} and ${liveInArea(p)} and ${hasWords(p)}
+    order by ${tagRank(p)}, o.start_at, o.id limit ${KEPT.found}`,
+);
+
+export const selectByIds = statement<
+  ViewerParams & { ids: string[] },
+  Opportunity
+>((p) =>
+  cards(p, {
+    chosen: sql`select * from unnest(${p.ids}::uuid[]) with ordinality as wanted (id, place)`,
+    order: sql`chosen.place`,
+  }),
+);
+
+/** The best cards through a filter. A search also finds what is swiped or under way, as the list shows those. */
+export function findMatching(
+  queries: Queries,
+  member: Member,
+  filter: DiscoverFilter,
+  now: string,
+) {
+  const params = {
+    ...seekerParams(member, filter, now),
+    ...filterParams(filter),
+  };
+  return queries.all(params.words.length > 0 ? found : stack, params);
+}
