@@ -185,6 +185,9 @@ CREATE TABLE "opportunities" (
 	"published_at" timestamp(3) with time zone,
 	"interest_count" integer DEFAULT 0 NOT NULL,
 	"created_at" timestamp(3) with time zone NOT NULL,
+	"map_cell" integer GENERATED ALWAYS AS (floor((lat + 90) * 2)::int * 720 + floor((lng + 180) * 2)::int % 720) STORED NOT NULL,
+	"tag_bits" integer GENERATED ALWAYS AS (('mentoring' = any(tags))::int * 1 + ('service' = any(tags))::int * 2 + ('sports' = any(tags))::int * 4 + ('health' = any(tags))::int * 8 + ('outdoors' = any(tags))::int * 16 + ('arts' = any(tags))::int * 32 + ('learning' = any(tags))::int * 64 + ('careers' = any(tags))::int * 128 + ('tech' = any(tags))::int * 256 + ('leadership' = any(tags))::int * 512 + ('animals' = any(tags))::int * 1024 + ('community' = any(tags))::int * 2048) STORED NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (replace(replace(replace(replace(replace(replace(replace(replace(replace(regexp_replace(lower(translate(normalize(title || ' ' || address || ' ' || description, NFKD), 'ẞÆŒØŁĐÐÞΑΒΓΔΕΖΗΘΙΚΛΜΝΞΟΠΡΣΤΥΦΧΨΩАБВГДЕЖЗИКЛМНОПРСТУФХЦЧШЩЪЫЬЭЮЯЄІҐ', 'ßæœøłđðþαβγδεζηθικλμνξοπρστυφχψωабвгдежзиклмнопрстуфхцчшщъыьэюяєіґ')), '[\u0300-\u036f''’‘`.]', '', 'g'), 'ß', 'ss'), 'æ', 'ae'), 'œ', 'oe'), 'ø', 'o'), 'ł', 'l'), 'đ', 'd'), 'ð', 'd'), 'þ', 'th'), 'ı', 'i')) STORED NOT NULL,
 	CONSTRAINT "opportunities_status" CHECK ("opportunities"."status" in ('draft', 'pending', 'published', 'rejected', 'cancelled')),
 	CONSTRAINT "opportunities_chip_value" CHECK ("opportunities"."chip_value" between 1 and 100),
 	CONSTRAINT "opportunities_end_after_start" CHECK ("opportunities"."end_at" > "opportunities"."start_at"),
@@ -193,12 +196,14 @@ CREATE TABLE "opportunities" (
 );
 --> statement-breakpoint
 CREATE TABLE "swipes" (
-	"id" uuid PRIMARY KEY NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
 	"opportunity_id" uuid NOT NULL,
 	"direction" text NOT NULL,
 	"created_at" timestamp(3) with time zone NOT NULL,
 	"removed_at" timestamp(3) with time zone,
+	"end_at" timestamp(3) with time zone DEFAULT 'infinity' NOT NULL,
+	CONSTRAINT "swipes_one_each" PRIMARY KEY("opportunity_id","user_id"),
 	CONSTRAINT "swipes_direction" CHECK ("swipes"."direction" in ('interest', 'pass'))
 );
 --> statement-breakpoint
@@ -399,7 +404,8 @@ CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") W
 CREATE INDEX "notifications_about" ON "notifications" USING btree ("about_user_id") WHERE "notifications"."about_user_id" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_once" ON "notifications" USING btree ("user_id","once_key") WHERE "notifications"."once_key" is not null;--> statement-breakpoint
 CREATE INDEX "opportunities_by_partner" ON "opportunities" USING btree ("partner_id","status","start_at");--> statement-breakpoint
-CREATE UNIQUE INDEX "swipes_one_live" ON "swipes" USING btree ("user_id","opportunity_id") WHERE "swipes"."removed_at" is null;--> statement-breakpoint
+CREATE INDEX "opportunities_by_place" ON "opportunities" USING btree ("map_cell","end_at") WHERE "opportunities"."status" = 'published';--> statement-breakpoint
+CREATE INDEX "swipes_by_member" ON "swipes" USING btree ("user_id","end_at");--> statement-breakpoint
 CREATE INDEX "swipes_live_interests" ON "swipes" USING btree ("opportunity_id","user_id") WHERE "swipes"."removed_at" is null and "swipes"."direction" = 'interest';--> statement-breakpoint
 CREATE INDEX "milestones_by_pathway" ON "milestones" USING btree ("pathway_id");--> statement-breakpoint
 CREATE INDEX "pathways_by_partner" ON "pathways" USING btree ("partner_id");--> statement-breakpoint
