@@ -7,7 +7,11 @@ const root = resolve(__dirname, '..');
 const [file] = process.argv.splice(2, 1);
 
 process.chdir(root);
-Object.assign(process.env, { EXPO_NO_TELEMETRY: '1', NX_DAEMON: 'false', NX_NO_CLOUD: 'true' });
+Object.assign(process.env, {
+  EXPO_NO_TELEMETRY: '1',
+  NX_DAEMON: 'false',
+  NX_NO_CLOUD: 'true',
+});
 
 async function main() {
   installIfNeeded();

@@ -92,8 +92,16 @@ export class Phone {
     await this.page.context().grantPermissions([]);
   }
 
-  goOffline(): Promise<void> {
-    return this.page.context().setOffline(true);
+  /** First lets the service worker save the app, which on a phone is installed already. */
+  async goOffline(): Promise<void> {
+    await expect
+      .poll(
+        () =>
+          this.page.evaluate(() => navigator.serviceWorker.controller?.state),
+        { timeout: 60_000 },
+      )
+      .toBe('activated');
+    await this.page.context().setOffline(true);
   }
 
   goOnline(): Promise<void> {

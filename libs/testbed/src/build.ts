@@ -5,7 +5,13 @@ import { REPOSITORY_ROOT } from './programs';
 export function build(...workspaces: string[]): void {
   execFileSync(
     process.execPath,
-    [require.resolve('nx/bin/nx.js'), 'run-many', '--targets=build', '--output-style=stream', ...workspaces.map((name) => `--projects=${name}`)],
+    [
+      require.resolve('nx/bin/nx.js'),
+      'run-many',
+      '--targets=build',
+      '--output-style=stream',
+      ...workspaces.map((name) => `--projects=${name}`),
+    ],
     { cwd: REPOSITORY_ROOT, stdio: ['ignore', process.stderr, process.stderr] },
   );
 }
