@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import FlashMessage, {
+  hideMessage,
   type MessageComponentProps,
 } from 'react-native-flash-message';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -24,8 +25,13 @@ export function Toasts() {
 function Toast({ message }: MessageComponentProps) {
   const insets = useSafeAreaInsets();
   return (
-    <View
+    // The library's own touch handling reaches only a component that passes its props on.
+    <Pressable
       role="alert"
+      onPress={() => {
+        hideMessage();
+        message.onPress?.();
+      }}
       style={[styles.toast, { marginTop: insets.top + space.sm }]}
     >
       {message.type === 'success' && <Icon name="check-circle" color="green" />}
@@ -39,7 +45,7 @@ function Toast({ message }: MessageComponentProps) {
           </Text>
         ) : null}
       </View>
-    </View>
+    </Pressable>
   );
 }
 

@@ -55,7 +55,7 @@ export function NotificationsScreen() {
           )
         }
         header={
-          <Stack gap="sm">
+          <Stack>
             <PushPrompt />
             {pages.rows.length > 0 && (
               <Inline between wrap>
