@@ -3,6 +3,7 @@ import { CoreModule, type Surroundings } from './common/core.module';
 import { AccountsModule } from './modules/accounts/accounts.module';
 import { ActivityModule } from './modules/activity/activity.module';
 import { AttendanceModule } from './modules/attendance/attendance.module';
+import { AuditModule } from './modules/audit/audit.module';
 import { AuthModule } from './modules/auth/auth.module';
 import { CheckInsModule } from './modules/check-ins/check-ins.module';
 import { DecisionsModule } from './modules/decisions/decisions.module';
@@ -17,6 +18,8 @@ import { PlacesModule } from './modules/places/places.module';
 import { PullModule } from './modules/pull/pull.module';
 import { RealtimeModule } from './modules/realtime/realtime.module';
 import { SwipesModule } from './modules/swipes/swipes.module';
+import { RedemptionsModule } from './modules/redemptions/redemptions.module';
+import { RewardsModule } from './modules/rewards/rewards.module';
 import { SyncModule } from './modules/sync/sync.module';
 
 // Express tries routes in this order, so the busiest come first.
@@ -27,6 +30,8 @@ import { SyncModule } from './modules/sync/sync.module';
     OpportunitiesModule,
     SwipesModule,
     LedgerModule,
+    RedemptionsModule,
+    RewardsModule,
     NotificationsModule,
     ActivityModule,
     CheckInsModule,
@@ -37,6 +42,7 @@ import { SyncModule } from './modules/sync/sync.module';
     AuthModule,
     DecisionsModule,
     PlacesModule,
+    AuditModule,
     HealthModule,
     JobsModule,
     RealtimeModule,

@@ -17,6 +17,10 @@ const COMMANDS: Record<string, Command> = {
     usage: ' Serve production from DATABASE_URL',
     load: () => import('./commands/serve.js'),
   },
+  audit: {
+    usage: '[--demo]  Check that balances, stock and interest counts add up',
+    load: () => import('./commands/audit.js'),
+  },
   migrate: {
     usage: ' Bring the database at DATABASE_URL up to date',
     load: () => import('./commands/migrate.js'),

@@ -1,4 +1,4 @@
-import type { IsoTime, Page } from './common';
+import type { IsoTime, Page, PageQuery } from './common';
 
 export const LEDGER_REASONS = [
   'checkin',
@@ -7,6 +7,21 @@ export const LEDGER_REASONS = [
   'milestone',
 ] as const;
 export type LedgerReason = (typeof LEDGER_REASONS)[number];
+
+export const LEDGER_FILTERS = ['earned', 'spent'] as const;
+export type LedgerFilter = (typeof LEDGER_FILTERS)[number];
+
+/** A refund undoes spending and earns nothing, so it is listed beside its redemption. */
+export const REASONS_BY_FILTER: Record<LedgerFilter, readonly LedgerReason[]> =
+  {
+    earned: ['checkin', 'milestone'],
+    spent: ['redemption', 'refund'],
+  };
+
+/** `GET /ledger`. A cursor holds under any filter. */
+export interface LedgerQuery extends PageQuery {
+  filter?: LedgerFilter;
+}
 
 export interface LedgerEntry {
   id: string;

@@ -1,4 +1,4 @@
-import type { PartnerSummary } from './account';
+import type { PartnerSummary, Person } from './account';
 import type { IsoTime } from './common';
 
 export const REWARD_STATUSES = [
@@ -32,20 +32,48 @@ export interface Reward extends RewardContent {
   status: RewardStatus;
 }
 
+/** `POST /redemptions`. The device makes the id, and `cost` is the one that the member was shown. */
 export interface RedeemRequest {
   id: string;
   rewardId: string;
   cost: number;
 }
 
+/** The title, description and cost are the reward's at the time of the sale. */
 export interface Redemption {
   id: string;
   rewardId: string;
   rewardTitle: string;
+  rewardDescription: string;
   partnerName: string;
   cost: number;
   code: string;
   status: RedemptionStatus;
   createdAt: IsoTime;
   fulfilledAt: IsoTime | null;
+  cancelledAt: IsoTime | null;
+  cancelReason: string | null;
+}
+
+/** `POST /redemptions/:id/settle`. Null is final: nothing was bought under this id, and nothing will be. */
+export interface Settlement {
+  redemption: Redemption | null;
+}
+
+/** `POST /partner/redemptions/look-up` and `/verify`. */
+export interface CounterRequest {
+  code: string;
+}
+
+/** `POST /partner/redemptions/cancel`. The member reads the reason. */
+export interface CancelRequest extends CounterRequest {
+  reason?: string;
+}
+
+/** A redemption as staff see it. */
+export interface CounterRedemption extends Redemption {
+  /** Null once the account is deleted. */
+  member: Omit<Person, 'id'> | null;
+  /** The caller fulfilled or cancelled it, perhaps without getting the reply. */
+  closedByYou: boolean;
 }

@@ -7,5 +7,6 @@ export * from './milestone';
 export * from './profile';
 export * from './reminder';
 export * from './streak';
+export * from './redemption';
 export * from './text';
 export * from './time';

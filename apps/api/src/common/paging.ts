@@ -47,7 +47,7 @@ export function readCursor<Key extends unknown[]>(
   }) as Key;
 }
 
-const FIRST_ID = '00000000-0000-0000-0000-000000000000';
+export const FIRST_ID = '00000000-0000-0000-0000-000000000000';
 
 /** For lists ordered by a time and then id. The first page gets a key outside all rows, so one statement serves every page. */
 export function readTimeCursor(

@@ -1,7 +1,8 @@
-import { LEDGER_REASONS } from '@yvo/contract';
+import { LEDGER_REASONS, REASONS_BY_FILTER } from '@yvo/contract';
 import { sql } from 'drizzle-orm';
 import {
   check,
+  index,
   integer,
   pgTable,
   text,
@@ -41,5 +42,8 @@ export const chipLedger = pgTable(
       table.refId,
     ),
     uniqueIndex('chip_ledger_in_order').on(table.userId, table.position),
+    index('chip_ledger_spending')
+      .on(table.userId, table.position)
+      .where(sql`${table.reason} in ${REASONS_BY_FILTER.spent}`.inlineParams()),
   ],
 );

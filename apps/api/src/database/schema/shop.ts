@@ -5,6 +5,7 @@ import {
   index,
   integer,
   pgTable,
+  primaryKey,
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
@@ -41,6 +42,7 @@ export const rewards = pgTable(
   ],
 );
 
+/** Triggers move the reward's stock, and allow only issued → fulfilled and issued → cancelled. */
 export const redemptions = pgTable(
   'redemptions',
   {
@@ -51,15 +53,29 @@ export const redemptions = pgTable(
     rewardId: uuid()
       .notNull()
       .references(() => rewards.id),
+    /** This, `description` and `cost` are the reward's at the time of the sale. */
+    title: text().notNull(),
+    description: text().notNull(),
     cost: integer().notNull(),
     code: text().notNull().unique('redemptions_code_unique'),
     status: text({ enum: REDEMPTION_STATUSES }).notNull().default('issued'),
     createdAt: instant().notNull(),
     fulfilledAt: instant(),
     cancelledAt: instant(),
+    cancelReason: text(),
+    /** The staff who fulfilled or cancelled it. */
+    closedBy: uuid().references(() => users.id),
   },
   (table) => [
     oneOf('redemptions_status', table.status, REDEMPTION_STATUSES),
+    check('redemptions_cost_positive', sql`${table.cost} > 0`),
+    check(
+      'redemptions_times_match_status',
+      sql`(${table.status} = 'fulfilled') = (${table.fulfilledAt} is not null) and (${table.status} = 'cancelled') = (${table.cancelledAt} is not null)`,
+    ),
+    index('redemptions_unused')
+      .on(table.userId)
+      .where(sql`${table.status} = 'issued'`),
     index('redemptions_by_user').on(table.userId, table.createdAt, table.id),
     index('redemptions_by_reward').on(
       table.rewardId,
@@ -67,4 +83,17 @@ export const redemptions = pgTable(
       table.id,
     ),
   ],
+);
+
+/** Ids that a device gave up on. A request that was delayed on its way must not buy after the member was told that it had not. */
+export const abandonedRedemptions = pgTable(
+  'abandoned_redemptions',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    id: uuid().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.id] })],
 );
