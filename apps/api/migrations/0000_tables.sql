@@ -254,18 +254,31 @@ CREATE TABLE "tasks" (
 	CONSTRAINT "tasks_kind" CHECK ("tasks"."kind" in ('manual', 'checkin'))
 );
 --> statement-breakpoint
+CREATE TABLE "abandoned_redemptions" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "abandoned_redemptions_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "redemptions" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
 	"reward_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"description" text NOT NULL,
 	"cost" integer NOT NULL,
 	"code" text NOT NULL,
 	"status" text DEFAULT 'issued' NOT NULL,
 	"created_at" timestamp(3) with time zone NOT NULL,
 	"fulfilled_at" timestamp(3) with time zone,
 	"cancelled_at" timestamp(3) with time zone,
+	"cancel_reason" text,
+	"closed_by" uuid,
 	CONSTRAINT "redemptions_code_unique" UNIQUE("code"),
-	CONSTRAINT "redemptions_status" CHECK ("redemptions"."status" in ('issued', 'fulfilled', 'cancelled'))
+	CONSTRAINT "redemptions_status" CHECK ("redemptions"."status" in ('issued', 'fulfilled', 'cancelled')),
+	CONSTRAINT "redemptions_cost_positive" CHECK ("redemptions"."cost" > 0),
+	CONSTRAINT "redemptions_times_match_status" CHECK (("redemptions"."status" = 'fulfilled') = ("redemptions"."fulfilled_at" is not null) and ("redemptions"."status" = 'cancelled') = ("redemptions"."cancelled_at" is not null))
 );
 --> statement-breakpoint
 CREATE TABLE "rewards" (
@@ -372,8 +385,10 @@ ALTER TABLE "pathways" ADD CONSTRAINT "pathways_partner_id_partners_id_fk" FOREI
 ALTER TABLE "task_completions" ADD CONSTRAINT "task_completions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "task_completions" ADD CONSTRAINT "task_completions_task_id_tasks_id_fk" FOREIGN KEY ("task_id") REFERENCES "public"."tasks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_milestone_id_milestones_id_fk" FOREIGN KEY ("milestone_id") REFERENCES "public"."milestones"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "abandoned_redemptions" ADD CONSTRAINT "abandoned_redemptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "redemptions" ADD CONSTRAINT "redemptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "redemptions" ADD CONSTRAINT "redemptions_reward_id_rewards_id_fk" FOREIGN KEY ("reward_id") REFERENCES "public"."rewards"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "redemptions" ADD CONSTRAINT "redemptions_closed_by_users_id_fk" FOREIGN KEY ("closed_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rewards" ADD CONSTRAINT "rewards_partner_id_partners_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."partners"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activity_events" ADD CONSTRAINT "activity_events_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -394,6 +409,7 @@ CREATE INDEX "check_ins_by_opportunity" ON "check_ins" USING btree ("opportunity
 CREATE INDEX "check_ins_open_flags" ON "check_ins" USING btree ("flagged_at") WHERE "check_ins"."flagged_at" is not null and "check_ins"."flag_closed_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "chip_ledger_once_per_source" ON "chip_ledger" USING btree ("user_id","reason","ref_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "chip_ledger_in_order" ON "chip_ledger" USING btree ("user_id","position");--> statement-breakpoint
+CREATE INDEX "chip_ledger_spending" ON "chip_ledger" USING btree ("user_id","position") WHERE "chip_ledger"."reason" in ('redemption', 'refund');--> statement-breakpoint
 CREATE INDEX "decisions_by_member" ON "decisions" USING btree ("member_id") WHERE "decisions"."member_id" is not null;--> statement-breakpoint
 CREATE INDEX "reports_open" ON "reports" USING btree ("created_at","id") WHERE "reports"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "reports_by_reporter" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
@@ -410,6 +426,7 @@ CREATE INDEX "swipes_live_interests" ON "swipes" USING btree ("opportunity_id","
 CREATE INDEX "milestones_by_pathway" ON "milestones" USING btree ("pathway_id");--> statement-breakpoint
 CREATE INDEX "pathways_by_partner" ON "pathways" USING btree ("partner_id");--> statement-breakpoint
 CREATE INDEX "tasks_by_milestone" ON "tasks" USING btree ("milestone_id");--> statement-breakpoint
+CREATE INDEX "redemptions_unused" ON "redemptions" USING btree ("user_id") WHERE "redemptions"."status" = 'issued';--> statement-breakpoint
 CREATE INDEX "redemptions_by_user" ON "redemptions" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "redemptions_by_reward" ON "redemptions" USING btree ("reward_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "rewards_live" ON "rewards" USING btree ("cost","id") WHERE "rewards"."status" = 'live';--> statement-breakpoint
