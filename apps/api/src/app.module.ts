@@ -7,6 +7,8 @@ import { AuditModule } from './modules/audit/audit.module';
 import { AuthModule } from './modules/auth/auth.module';
 import { CheckInsModule } from './modules/check-ins/check-ins.module';
 import { DecisionsModule } from './modules/decisions/decisions.module';
+import { FeedModule } from './modules/feed/feed.module';
+import { FriendshipsModule } from './modules/friendships/friendships.module';
 import { GrowthModule } from './modules/growth/growth.module';
 import { HealthModule } from './modules/health/health.module';
 import { JobsModule } from './modules/jobs/jobs.module';
@@ -30,6 +32,7 @@ import { SyncModule } from './modules/sync/sync.module';
     OpportunitiesModule,
     SwipesModule,
     LedgerModule,
+    FeedModule,
     RedemptionsModule,
     RewardsModule,
     NotificationsModule,
@@ -38,6 +41,7 @@ import { SyncModule } from './modules/sync/sync.module';
     GrowthModule,
     PathwaysModule,
     AttendanceModule,
+    FriendshipsModule,
     AccountsModule,
     AuthModule,
     DecisionsModule,

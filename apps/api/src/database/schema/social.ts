@@ -109,7 +109,7 @@ export const activityEvents = pgTable(
     oneOf('activity_events_type', table.type, ACTIVITY_TYPES),
     uniqueIndex('activity_events_by_source').on(table.sourceId, table.type),
     index('activity_events_standing')
-      .on(table.userId, table.createdAt, table.id, table.type)
+      .on(table.userId, table.createdAt, table.id, table.type, table.refId)
       .where(sql`${table.removedAt} is null`),
     index('activity_events_by_stamp').on(table.userId, table.stamp),
     index('activity_events_by_subject').on(table.refId),
