@@ -432,7 +432,7 @@ CREATE INDEX "redemptions_by_reward" ON "redemptions" USING btree ("reward_id","
 CREATE INDEX "rewards_live" ON "rewards" USING btree ("cost","id") WHERE "rewards"."status" = 'live';--> statement-breakpoint
 CREATE INDEX "rewards_by_partner" ON "rewards" USING btree ("partner_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "activity_events_by_source" ON "activity_events" USING btree ("source_id","type");--> statement-breakpoint
-CREATE INDEX "activity_events_standing" ON "activity_events" USING btree ("user_id","created_at","id","type") WHERE "activity_events"."removed_at" is null;--> statement-breakpoint
+CREATE INDEX "activity_events_standing" ON "activity_events" USING btree ("user_id","created_at","id","type","ref_id") WHERE "activity_events"."removed_at" is null;--> statement-breakpoint
 CREATE INDEX "activity_events_by_stamp" ON "activity_events" USING btree ("user_id","stamp");--> statement-breakpoint
 CREATE INDEX "activity_events_by_subject" ON "activity_events" USING btree ("ref_id");--> statement-breakpoint
 CREATE INDEX "activity_events_removed" ON "activity_events" USING btree ("removed_at") WHERE "activity_events"."removed_at" is not null;--> statement-breakpoint
