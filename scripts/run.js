@@ -4,10 +4,11 @@ const { join, resolve } = require('node:path');
 const { installIfNeeded } = require('./install');
 
 const root = resolve(__dirname, '..');
-const [file] = process.argv.splice(2, 1);
+const [file, ...args] = process.argv.slice(2);
 
 process.chdir(root);
 Object.assign(process.env, {
+  EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
   NX_DAEMON: 'false',
   NX_NO_CLOUD: 'true',
@@ -17,7 +18,7 @@ async function main() {
   installIfNeeded();
   require('./compile-on-import').compileOnImport(root);
   process.setSourceMapsEnabled(true);
-  await require(join(root, file)).run();
+  await require(join(root, file)).run(args);
 }
 
 main().catch((error) => {

@@ -5,7 +5,7 @@ import { freePort, LOOPBACK } from './ports';
 import { REPOSITORY_ROOT } from './programs';
 import { ServerProcess } from './server-process';
 
-const BUILT_COMMAND = [
+export const BUILT_COMMAND = [
   '--conditions=built',
   join(REPOSITORY_ROOT, 'apps/api/dist/main.js'),
 ];

@@ -1,0 +1,3 @@
+import { launch } from './launch';
+
+export const run = (args: string[]) => launch(args);
