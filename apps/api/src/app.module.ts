@@ -13,6 +13,7 @@ import { GrowthModule } from './modules/growth/growth.module';
 import { HealthModule } from './modules/health/health.module';
 import { JobsModule } from './modules/jobs/jobs.module';
 import { LedgerModule } from './modules/ledger/ledger.module';
+import { ModerationModule } from './modules/moderation/moderation.module';
 import { NotificationsModule } from './modules/notifications/notifications.module';
 import { OpportunitiesModule } from './modules/opportunities/opportunities.module';
 import { PathwaysModule } from './modules/pathways/pathways.module';
@@ -44,6 +45,7 @@ import { SyncModule } from './modules/sync/sync.module';
     FriendshipsModule,
     AccountsModule,
     AuthModule,
+    ModerationModule,
     DecisionsModule,
     PlacesModule,
     AuditModule,

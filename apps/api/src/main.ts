@@ -25,6 +25,10 @@ const COMMANDS: Record<string, Command> = {
     usage: ' Bring the database at DATABASE_URL up to date',
     load: () => import('./commands/migrate.js'),
   },
+  'grant-moderator': {
+    usage: 'CONTACT  Make an email or phone number a moderator',
+    load: () => import('./commands/grant-moderator.js'),
+  },
 };
 
 async function main([name = '', ...args]: string[]): Promise<void> {

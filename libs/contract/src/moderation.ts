@@ -20,7 +20,6 @@ export interface OpenReport {
   opportunity: {
     id: string;
     title: string;
-    partnerName: string;
     status: OpportunityStatus;
   } | null;
   member: Person | null;
@@ -30,7 +29,8 @@ export interface OpenReport {
 /** A check-in that implies impossible travel. */
 export interface FlaggedCheckIn {
   id: string;
-  member: Person;
+  /** Null once the account is deleted. */
+  member: Person | null;
   opportunityId: string;
   opportunityTitle: string;
   timeZone: string;
@@ -85,6 +85,10 @@ export interface ModeratedMember extends Person {
   suspended: boolean;
 }
 
+export interface BirthYearCorrection extends Reasoned {
+  birthYear: number;
+}
+
 export interface StaffAccount {
   id: string;
   contact: string;
@@ -128,18 +132,14 @@ export const DECISION_ACTIONS = [
 ] as const;
 export type DecisionAction = (typeof DECISION_ACTIONS)[number];
 
-/** Null fields mean an account with no profile yet, or a deleted one. */
-export interface LoggedPerson {
-  handle: string | null;
-  displayName: string | null;
-}
-
 export interface Decision {
   id: number;
   action: DecisionAction;
   /** Null for the operator's command and for a lapse. */
-  actor: LoggedPerson | null;
-  member: LoggedPerson | null;
+  actorId: string | null;
+  /** A person is also null once deleted, and until they have a profile. */
+  actor: Person | null;
+  member: Person | null;
   title: string | null;
   note: string | null;
   createdAt: IsoTime;

@@ -98,6 +98,12 @@ export type OwnReward = Owned<'reward'> &
 export type OwnPathway = Owned<'pathway'> & Listing<PathwayStatus>;
 export type OwnOrganisation = Owned<'partner'> & { verified: boolean };
 
+/** `GET /partner/opportunities`. */
+export interface OwnOpportunitiesQuery {
+  status?: OpportunityStatus;
+  ended?: boolean;
+}
+
 export type Venue = Pick<
   VettedContent['opportunity'],
   'address' | 'lat' | 'lng' | 'timeZone'
