@@ -16,4 +16,7 @@ config.cacheStores = [
   new CacheStore({ root: join(tmpdir(), `yvo-metro-${userInfo().uid}`) }),
 ];
 
+// The browser's QR reader.
+config.resolver.assetExts.push('wasm');
+
 module.exports = config;

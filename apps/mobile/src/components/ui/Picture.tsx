@@ -3,7 +3,7 @@ import type { StyleProp } from 'react-native';
 import { serverOrigin } from '@/device/serverOrigin';
 
 interface Props {
-  /** A path on our own server, such as a `logoUrl`. */
+  /** A path on our own server, such as a `logoUrl`, or the `data:` URI of an image that is not public yet. */
   path: string;
   style: StyleProp<ImageStyle>;
 }
@@ -12,7 +12,7 @@ interface Props {
 export function Picture({ path, style }: Props) {
   return (
     <Image
-      source={serverOrigin + path}
+      source={path.startsWith('data:') ? path : serverOrigin + path}
       recyclingKey={path}
       alt=""
       accessibilityLabel=""

@@ -12,6 +12,7 @@ import { colors, fonts } from '@/constants/tokens';
 import { setCrashUser } from '@/device/crashReports';
 import { keepAppOffline } from '@/device/offlineCopy';
 import { Arrivals } from '@/features/notifications/Arrivals';
+import { PurchaseRecovery } from '@/features/shop/PurchaseRecovery';
 import { useSession } from '@/stores/session';
 import { startApp } from '@/sync/account';
 import { AccountGate } from './AccountGate';
@@ -58,6 +59,7 @@ export function RootLayout() {
           <UnderHeader value={<OfflineStrip />}>
             <ScreenStack />
           </UnderHeader>
+          <PurchaseRecovery />
         </AccountGate>
       </UiRoot>
       <Arrivals />

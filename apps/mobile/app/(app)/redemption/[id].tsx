@@ -1,0 +1,1 @@
+export { RedemptionScreen as default } from '@/features/redemption/RedemptionScreen';

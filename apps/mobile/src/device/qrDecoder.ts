@@ -1,0 +1,2 @@
+/** iOS and Android read QR codes themselves. */
+export function prepareQrDecoder(): void {}
