@@ -85,6 +85,11 @@ export function useForm<
     update,
     check,
     submit,
+    /** Back to how it began. */
+    reset() {
+      setValues(initial);
+      setSaved(initial);
+    },
     /** Props for a `TextField`. */
     text: (key: TextKey<Draft>) => ({
       value: String(values[key]),
