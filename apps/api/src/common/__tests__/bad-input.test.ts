@@ -2,6 +2,7 @@ import { API_PREFIX, LIMITS } from '@yvo/contract';
 import { sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { describeError } from '../../database/errors';
+import { everythingStored } from '../../testing/everything-stored';
 import { startTestApi } from '../../testing/test-api';
 
 let api, member;
@@ -13,20 +14,6 @@ afterAll(() => api.stop());
 
 const postRaw = (path, body) =>
   api.as(member).post(path).type('json').send(body);
-
-async function everythingStored() {
-  const tables = await api.db.orm.execute(
-    sql`select tablename from pg_tables where schemaname = 'public' order by 1`,
-  );
-  const contents = [];
-  for (const { tablename } of tables)
-    contents.push(
-      await api.db.orm.execute(
-        sql`select t::text from ${sql.identifier(tablename)} t order by 1`,
-      ),
-    );
-  return contents;
-}
 
 const callerFor = (path) =>
   path.startsWith('/partner')
@@ -87,7 +74,7 @@ test('every documented field refuses a value of the wrong shape by name, and not
   }
   expect(attempts.length).toBeGreaterThan(40);
 
-  const before = await everythingStored();
+  const before = await everythingStored(api.db);
   const misses = [];
   for (const { label, field, send } of attempts) {
     const { status, body } = await send();
@@ -95,7 +82,7 @@ test('every documented field refuses a value of the wrong shape by name, and not
       misses.push(`${label}: ${status} ${body.message}`);
   }
   expect(misses).toEqual([]);
-  expect(await everythingStored()).toEqual(before);
+  expect(await everythingStored(api.db)).toEqual(before);
 });
 
 test.each([

@@ -1,6 +1,7 @@
 import {
   Body,
   Controller,
+  Delete,
   Get,
   HttpCode,
   Ip,
@@ -13,6 +14,7 @@ import type { HandleSuggestion, Me } from '@yvo/contract';
 import { Access, Caller, type Account } from '../../common/access';
 import { AuthService } from '../auth/auth.service';
 import { CodeDto, VerifyDto } from '../auth/dto/auth.dto';
+import { DeletionService } from './deletion.service';
 import { ProfileDto, SettingsDto, SuggestionDto } from './dto/account.dto';
 import { ProfileService } from './profile.service';
 
@@ -22,11 +24,18 @@ export class AccountsController {
   constructor(
     private readonly profiles: ProfileService,
     private readonly auth: AuthService,
+    private readonly deletion: DeletionService,
   ) {}
 
   @Get('me')
   read(@Caller() { id }: Account): Promise<Me> {
     return this.profiles.read(id);
+  }
+
+  @Delete('me')
+  @HttpCode(204)
+  delete(@Caller() { id }: Account): Promise<void> {
+    return this.deletion.delete(id);
   }
 
   @Put('me/profile')

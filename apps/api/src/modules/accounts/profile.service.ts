@@ -17,6 +17,7 @@ import { violates } from '../../database/errors';
 import { lockActingMember } from '../../database/lock-member';
 import { users } from '../../database/schema/accounts';
 import { rewards } from '../../database/schema/shop';
+import { SocialChanges } from '../activity/social-changes';
 import { PullService } from '../pull/pull.service';
 import { LiveUpdates } from '../realtime/live-updates';
 import { readMe } from './read-me';
@@ -26,6 +27,9 @@ type UserChanges = Partial<typeof users.$inferInsert>;
 const fieldConflict = (code: string, field: string, message: string) =>
   conflict(code, message, { fields: { [field]: message } });
 
+const seenByFriends = ({ handle, displayName, sharing }: Me) =>
+  JSON.stringify([handle, displayName, sharing]);
+
 @Injectable()
 export class ProfileService implements OnModuleInit {
   constructor(
@@ -33,6 +37,7 @@ export class ProfileService implements OnModuleInit {
     private readonly clock: Clock,
     private readonly pull: PullService,
     private readonly live: LiveUpdates,
+    private readonly social: SocialChanges,
   ) {}
 
   onModuleInit(): void {
@@ -129,7 +134,10 @@ export class ProfileService implements OnModuleInit {
         .set(await decide(tx, before))
         .where(eq(users.id, userId));
       tx.afterCommit(() => this.live.changed(userId, 'me', 'opportunities'));
-      return readMe(tx, userId, this.clock.now());
+      const after = await readMe(tx, userId, this.clock.now());
+      if (seenByFriends(after) !== seenByFriends(before))
+        await this.social.refresh(tx, userId);
+      return after;
     });
   }
 }
