@@ -10,12 +10,18 @@ const config: ExpoConfig = {
   slug: 'yvo',
   scheme: 'yvo',
   version: '0.1.0',
+  icon: './assets/icon.png',
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
   backgroundColor: PAGE_COLOUR,
   ios: { bundleIdentifier: APP_ID, supportsTablet: true },
   android: {
     package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: PAGE_COLOUR,
+    },
     // Phones are shared, and a backup would carry one member's data to another device.
     allowBackup: false,
     blockedPermissions: [
@@ -24,7 +30,7 @@ const config: ExpoConfig = {
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
-  web: { output: 'single' },
+  web: { output: 'single', favicon: './assets/favicon.png' },
   experiments: { reactCompiler: true },
   plugins: [
     ['expo-router', { asyncRoutes: { web: true, default: false } }],
@@ -56,7 +62,18 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
-    'expo-notifications',
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: '#F4A340' },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 112,
+        backgroundColor: PAGE_COLOUR,
+      },
+    ],
     '@rnmapbox/maps',
   ],
   extra: {

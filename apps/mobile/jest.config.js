@@ -19,7 +19,11 @@ const project = (platform) => ({
     `<rootDir>/src/**/*.test.${platform}.ts?(x)`,
   ],
   resolver: 'react-native-worklets/jest/resolver.js',
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    // The source, as Metro takes it: worklets in the compiled copy capture all of React Native.
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+  },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/src/testing/deviceFakes.ts'],
   transform: {

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
+import { coin } from '@/constants/coin';
 import { colors } from '@/constants/tokens';
 
-const SPARK = 'M50 19Q54 46 81 50Q54 54 50 81Q46 54 19 50Q46 46 50 19Z';
 const RIM_FROM_SIZE = 32;
 
 /** The chip: an amber coin with a spark. */
@@ -15,14 +15,12 @@ export function Coin({ size = 16 }: { size?: number }) {
           <Circle
             cx={50}
             cy={50}
-            r={40}
+            {...coin.rim}
             fill="none"
             stroke={colors.onAccent}
-            strokeOpacity={0.25}
-            strokeWidth={3}
           />
         )}
-        <Path d={SPARK} fill={colors.onAccent} />
+        <Path d={coin.spark} fill={colors.onAccent} />
       </Svg>
     </View>
   );
