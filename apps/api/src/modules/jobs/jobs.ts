@@ -1,4 +1,5 @@
 import { Injectable, Logger, type OnModuleDestroy } from '@nestjs/common';
+import { HttpAdapterHost } from '@nestjs/core';
 import { Interval } from '@nestjs/schedule';
 import { MINUTE_MS } from '@yvo/rules';
 import { eq, lte } from 'drizzle-orm';
@@ -29,6 +30,7 @@ export class Jobs implements OnModuleDestroy {
     private readonly db: Database,
     private readonly clock: Clock,
     private readonly settings: Settings,
+    private readonly host: HttpAdapterHost,
   ) {}
 
   every(name: string, periodMs: number, work: Job['work']): void {
@@ -48,9 +50,10 @@ export class Jobs implements OnModuleDestroy {
     return failed;
   }
 
+  /** Only a server that is listening runs jobs: not a command, nor the demo while it writes its history. */
   @Interval(TICK_MS)
   tick(): void {
-    if (this.settings.runsJobs)
+    if (this.settings.runsJobs && this.host.listening)
       this.running ??= this.runDue().finally(() => (this.running = null));
   }
 
