@@ -1,4 +1,9 @@
-import { BackHandler, Keyboard, type View } from 'react-native';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Keyboard,
+  type View,
+} from 'react-native';
 
 /** Calls `dismiss` on Android's back button (Escape in a browser) until the returned function is called. */
 export function onDismissKey(dismiss: () => void) {
@@ -13,4 +18,8 @@ export function onDismissKey(dismiss: () => void) {
 export function suspendInput(_covered: View | null): () => void {
   Keyboard.dismiss();
   return Keyboard.dismiss;
+}
+
+export function moveFocusInto(dialog: View | null) {
+  if (dialog) AccessibilityInfo.sendAccessibilityEvent(dialog, 'focus');
 }

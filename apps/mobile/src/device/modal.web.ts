@@ -12,6 +12,14 @@ export function suspendInput(covered: HTMLElement) {
   covered.inert = true;
   return () => {
     covered.inert = false;
-    if (focused instanceof HTMLElement) focused.focus({ preventScroll: true });
+    if (covered.isConnected && focused instanceof HTMLElement)
+      focused.focus({ preventScroll: true });
   };
+}
+
+export function moveFocusInto(dialog: HTMLElement) {
+  if (dialog.contains(document.activeElement)) return;
+  dialog.tabIndex = -1;
+  dialog.style.outline = 'none';
+  dialog.focus({ preventScroll: true });
 }

@@ -8,6 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, durations, radii, space, tint } from '@/constants/tokens';
+import { moveFocusInto } from '@/device/modal';
 import { KeyboardSafe } from './KeyboardSafe';
 import { OverlayLeaving } from './Overlay';
 import { Text } from './Text';
@@ -34,11 +35,13 @@ export function SheetPanel({
 }: SheetPanelProps) {
   const insets = useSafeAreaInsets();
   const leaving = use(OverlayLeaving);
+  const dialog = useRef<View>(null);
   const sheet = useRef<BottomSheet>(null);
   const [timesDraggedShut, setTimesDraggedShut] = useState(0);
   const index = useSharedValue(-1);
   const scrim = useAnimatedStyle(() => ({ opacity: index.get() + 1 }));
 
+  useEffect(() => moveFocusInto(dialog.current), []);
   useEffect(() => {
     if (leaving) sheet.current?.close();
     // The owner may answer a drag by keeping the sheet, to ask about unsaved text.
@@ -46,7 +49,14 @@ export function SheetPanel({
   }, [leaving, timesDraggedShut]);
 
   return (
-    <View role="dialog" aria-modal aria-label={title} style={styles.fill}>
+    <View
+      ref={dialog}
+      onAccessibilityEscape={locked ? undefined : onClose}
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      style={styles.fill}
+    >
       <Animated.View style={[styles.scrim, scrim]}>
         <Pressable
           role="button"

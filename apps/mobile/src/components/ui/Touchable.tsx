@@ -13,6 +13,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { durations, sizes } from '@/constants/tokens';
 import { haptics } from '@/device/haptics';
+import { pressOnSpace } from '@/device/spaceKey';
 
 export interface TouchableProps extends Omit<
   PressableProps,
@@ -39,6 +40,7 @@ export function Touchable({ label, onPress, style, ...rest }: TouchableProps) {
     <AnimatedPressable
       role="button"
       aria-label={label}
+      {...pressOnSpace}
       {...rest}
       onPressIn={() => scale.set(withSpring(PRESSED_SCALE, SPRING))}
       onPressOut={() => scale.set(withSpring(1, SPRING))}

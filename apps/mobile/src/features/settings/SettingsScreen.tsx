@@ -2,6 +2,7 @@ import { links } from '@yvo/contract';
 import { Group } from '@/components/ui/Group';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { Screen } from '@/components/ui/Screen';
+import { PushPrompt } from '@/features/notifications/PushPrompt';
 import { useMe } from '@/stores/mirror';
 import { DeleteAccountRow, SignOutRow } from './LeavingRows';
 import { NotificationSwitches } from './NotificationSwitches';
@@ -19,6 +20,7 @@ export function SettingsScreen() {
           subtitle={`Within ${me.radiusKm} km of ${me.homeName ?? 'home'}`}
         />
       </Group>
+      <PushPrompt explainBlocked />
       <NotificationSwitches me={me} />
       {me.socialEnabled && (
         <Group label="Privacy">
