@@ -1,6 +1,12 @@
 const { transformSync } = require('@swc/core');
+const { resolve } = require('node:path');
 const { addHook } = require('pirates');
 const options = require('../swc.json');
+
+const APP_ALIAS = {
+  baseUrl: resolve(__dirname, '..'),
+  paths: { '@/*': ['./apps/mobile/src/*'] },
+};
 
 /** Lets Node load TypeScript. Unlike tsx and Playwright, swc writes the decorator metadata that Nest's injection needs. */
 exports.compileOnImport = (folder) =>
@@ -8,6 +14,7 @@ exports.compileOnImport = (folder) =>
     (source, filename) =>
       transformSync(source, {
         ...options,
+        jsc: { ...options.jsc, ...APP_ALIAS },
         filename,
         swcrc: false,
         sourceMaps: 'inline',

@@ -139,12 +139,8 @@ describe('the outbox', () => {
     expect(sent.map(({ id }) => id)).toEqual(ids);
   });
 
-  it('reports a rejected item, which holds up no other', async () => {
+  it('lets no rejected item hold up another, and reports it even to a late listener', async () => {
     const { phone, first } = await phoneWithNotices(1);
-    const told: unknown[] = [];
-    phone.device.onRejected(({ item, result }) =>
-      told.push([item.id, result.rejectCode]),
-    );
     phone.goOffline();
     const malformed = await markRead(phone, 'not-an-id');
     const oversized = await markRead(phone, 'x'.repeat(LIMITS.jsonBodyBytes));
@@ -152,6 +148,10 @@ describe('the outbox', () => {
     phone.goOnline();
     await phone.idle();
 
+    const told: unknown[] = [];
+    phone.device.onRejected(({ item, result }) =>
+      told.push([item.id, result.rejectCode]),
+    );
     expect(told).toEqual([
       [malformed, 'invalid'],
       [oversized, 'invalid'],
@@ -247,6 +247,18 @@ describe('the socket', () => {
     expect(badge(phone)).toBe(0);
     phone.network.blockSockets(false);
     await until(() => badge(phone) === 1);
+  });
+
+  it('makes one check at a start, not one before it opens and one after', async () => {
+    const { phone } = await phoneWithNotices(1, {
+      timing: { socketGraceMs: 60_000 },
+    });
+    await phone.flush();
+    const requests = phone.network.record();
+    await phone.restart();
+    await until(() => phone.connection.socketOpen);
+    await phone.idle();
+    expect(requests.filter(({ path }) => path === '/pull')).toHaveLength(1);
   });
 
   it('gives way to a poll when it is blocked', async () => {

@@ -18,6 +18,7 @@ const QUICK: Timing = {
   longestRetryMs: 200,
   hintMs: 5,
   echoMs: 40,
+  socketGraceMs: 100,
 };
 
 export interface PhoneOptions {

@@ -16,6 +16,7 @@ import {
   type PageDto,
 } from '../../common/paging';
 import { Database, type Queries, type Tx } from '../../database/database';
+import { isoText } from '../../database/sql-parts';
 import { statement } from '../../database/statement';
 import { PullService } from '../pull/pull.service';
 import { LiveUpdates } from '../realtime/live-updates';
@@ -31,21 +32,20 @@ const READ_FIELDS = {
 const unreadCountOf = (userId: SQL) =>
   sql`(select count(*) from notifications where user_id = ${userId} and read_at is null)`;
 
-// One round trip. The outer join keeps the count when the page is empty.
+// One round trip and one row, which the driver reads faster than twenty.
 const selectPage = statement<
   { userId: string; cursorAt: string; cursorId: string; limit: number },
-  Inbox & (AppNotification | { id: null })
+  Inbox & { items: AppNotification[] }
 >(
   (p) => sql`
-    select inbox."unreadCount", page.*
-    from (select ${unreadCountOf(p.userId)} as "unreadCount" offset 0) inbox
-    left join (
-      select id, type, title, body, target, read_at as "readAt", created_at as "createdAt"
-      from notifications
-      where user_id = ${p.userId} and (created_at, id) < (${p.cursorAt}, ${p.cursorId})
-      order by created_at desc, id desc limit ${p.limit}
-    ) page on true
-    order by page."createdAt" desc, page.id desc`,
+    select ${unreadCountOf(p.userId)} as "unreadCount", array_to_json(array(
+      select item from notifications n, lateral (
+        select id, type, title, body, target,
+          ${isoText('read_at')} as "readAt", ${isoText('created_at')} as "createdAt"
+      ) item
+      where user_id = ${p.userId} and (created_at, n.id) < (${p.cursorAt}, ${p.cursorId})
+      order by created_at desc, n.id desc limit ${p.limit}
+    )) as items`,
 );
 
 const selectInbox = statement<{ userId: string }, Inbox>(
@@ -91,17 +91,14 @@ export class InboxService implements OnModuleInit {
     { cursor, limit }: PageDto,
     queries: Queries = this.db,
   ): Promise<NotificationPage> {
-    const rows = await queries.all(selectPage, {
+    const row = await queries.first(selectPage, {
       userId,
       ...readTimeCursor(cursor, 'newest'),
       limit: limit + 1,
     });
-    const items = rows.flatMap(({ unreadCount, ...row }) =>
-      row.id === null ? [] : row,
-    );
     return {
-      ...toPage(items, limit, timeKey),
-      unreadCount: rows[0]?.unreadCount ?? 0,
+      ...toPage(row?.items ?? [], limit, timeKey),
+      unreadCount: row?.unreadCount ?? 0,
     };
   }
 

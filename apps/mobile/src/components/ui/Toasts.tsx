@@ -2,6 +2,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import FlashMessage, {
   hideMessage,
   type MessageComponentProps,
+  type MessageOptions,
 } from 'react-native-flash-message';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -24,13 +25,14 @@ export function Toasts() {
 
 function Toast({ message }: MessageComponentProps) {
   const insets = useSafeAreaInsets();
+  const { onPress }: MessageOptions = message;
   return (
     // The library's own touch handling reaches only a component that passes its props on.
     <Pressable
       role="alert"
       onPress={() => {
         hideMessage();
-        message.onPress?.();
+        onPress?.();
       }}
       style={[styles.toast, { marginTop: insets.top + space.sm }]}
     >

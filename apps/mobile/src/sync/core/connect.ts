@@ -1,3 +1,4 @@
+import { COLLECTION_NAMES } from '@yvo/contract';
 import type { Stores } from '@/stores/core/createStores';
 import { openSocket } from './socket';
 import type { Worker } from './worker';
@@ -9,19 +10,21 @@ type SocketOptions = Omit<
 
 /** Keeps one session fresh: the socket while it is open, a poll behind it, and a catch-up after every gap. */
 export function keepConnected(
-  { connection }: Stores,
+  { connection, mirror }: Stores,
   worker: Worker,
   options: SocketOptions,
 ) {
   const { timing } = options;
   let poll: ReturnType<typeof setTimeout> | undefined;
 
-  function schedulePoll() {
+  function pollAfter(ms: number) {
     clearTimeout(poll);
-    const { foreground, socketOpen } = connection.getState();
-    if (!foreground) return;
-    poll = setTimeout(
-      catchUp,
+    if (connection.getState().foreground) poll = setTimeout(catchUp, ms);
+  }
+
+  function schedulePoll() {
+    const { socketOpen } = connection.getState();
+    pollAfter(
       socketOpen ? timing.pollWithSocketMs : timing.pollWithoutSocketMs,
     );
   }
@@ -29,6 +32,12 @@ export function keepConnected(
   function catchUp() {
     void worker.check();
     schedulePoll();
+  }
+
+  // Opening the socket brings a catch-up anyway, and one check is dear enough to the server.
+  function catchUpWithSocket() {
+    void worker.runNow();
+    pollAfter(timing.socketGraceMs);
   }
 
   const socket = openSocket({
@@ -39,19 +48,21 @@ export function keepConnected(
 
   const unsubscribe = connection.subscribe((now, before) => {
     const began = (flag: keyof typeof now) => now[flag] && !before[flag];
-    if (began('foreground') && !now.socketOpen) socket.reopen();
-    if (began('socketOpen') || began('foreground') || began('online')) {
-      catchUp();
-    } else if (
-      now.socketOpen !== before.socketOpen ||
-      now.foreground !== before.foreground
-    ) {
-      schedulePoll();
+    const ended = (flag: keyof typeof now) => before[flag] && !now[flag];
+    if (ended('socketOpen') || ended('foreground')) schedulePoll();
+    if (ended('online')) worker.watchForReturn();
+    if (now.socketOpen) {
+      if (began('socketOpen') || began('foreground')) catchUp();
+      else if (began('online')) void worker.runNow();
+    } else if (began('foreground') || began('online')) {
+      if (began('foreground')) socket.reopen();
+      catchUpWithSocket();
     }
-    if (before.online && !now.online) worker.watchForReturn();
   });
 
-  catchUp();
+  const held = mirror.store.getState();
+  if (COLLECTION_NAMES.every((name) => held[name])) catchUpWithSocket();
+  else catchUp();
 
   return {
     networkChanged() {

@@ -17,7 +17,8 @@ import { type Draft, stampDraft } from './draft';
 import { createEmitter } from './emitter';
 import { createLivePatches } from './livePatches';
 import { createPuller, VIEW } from './puller';
-import { type Answered, createPusher } from './pusher';
+import { createPusher } from './pusher';
+import { createRefusals } from './refusals';
 import type { SocketTransports } from './socket';
 import type { Source } from './source';
 import type { Timing } from './timing';
@@ -43,7 +44,7 @@ export function createDevice(options: DeviceOptions) {
   const { stores, client, origin, transports, sources, timing } = options;
   const { outbox, mirror, saved, clock, connection } = stores;
   const live = createEmitter<LiveEvents>();
-  const answers = createEmitter<{ rejected: Answered }>();
+  const refusals = createRefusals();
   const puller = createPuller(client.api, stores);
   let worker: Worker | undefined;
   let link: ReturnType<typeof keepConnected> | undefined;
@@ -69,7 +70,7 @@ export function createDevice(options: DeviceOptions) {
   const push = createPusher(client.api, stores, puller, (answered) => {
     const { item, result } = answered;
     if (isSwipeItem(item)) patches.expectEcho(item.opportunityId);
-    if (result.status === 'rejected') answers.emit('rejected', answered);
+    if (result.status === 'rejected') refusals.tell(answered);
   });
 
   const account = createAccount({
@@ -86,6 +87,7 @@ export function createDevice(options: DeviceOptions) {
       return () => {
         link?.stop();
         patches.reset();
+        refusals.forget();
         worker = link = undefined;
         connection.setState({ failing: false });
       };
@@ -134,8 +136,7 @@ export function createDevice(options: DeviceOptions) {
     stores,
     api: client.api,
     onLive: live.on,
-    onRejected: (handler: (answered: Answered) => void) =>
-      answers.on('rejected', handler),
+    onRejected: refusals.listen,
     patch,
     refresh,
     setView,

@@ -5,6 +5,8 @@ export interface Timing {
   hintMs: number;
   /** How long after this device's own swipe the socket may still be echoing it. */
   echoMs: number;
+  /** How long a catch-up waits for the socket to open. */
+  socketGraceMs: number;
   pollWithoutSocketMs: number;
   pollWithSocketMs: number;
 }
@@ -14,6 +16,7 @@ export const TIMING: Timing = {
   longestRetryMs: 30_000,
   hintMs: 100,
   echoMs: 3000,
+  socketGraceMs: 1500,
   pollWithoutSocketMs: 45_000,
   pollWithSocketMs: 300_000,
 };
