@@ -200,6 +200,7 @@ it('opens what the first release stored', async () => {
     'task',
     'read',
   ]);
+  await api.make.opportunity({ id: '22222222-2222-4222-8222-222222222222' });
   const results = await api.sync(await api.make.member(), ...phone.outbox);
   expect(results.map(({ fields }) => fields)).toEqual(
     results.map(() => undefined),
