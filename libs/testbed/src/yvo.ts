@@ -50,6 +50,8 @@ export async function runYvo(
     [...BUILT_COMMAND, ...args],
     {
       env: settings,
+      // Such as a server that should have refused to start.
+      timeout: 90_000,
     },
   );
   return stdout;
