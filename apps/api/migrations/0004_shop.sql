@@ -44,20 +44,27 @@ CREATE TRIGGER redemptions_return_stock AFTER UPDATE OF status ON redemptions FO
 WHEN (NEW.status = 'cancelled' AND OLD.status <> 'cancelled')
 EXECUTE FUNCTION redemptions_move_stock('1');
 --> statement-breakpoint
-CREATE FUNCTION redemptions_require_ledger_rows() RETURNS trigger LANGUAGE plpgsql AS $$
+CREATE FUNCTION redemptions_require_ledger_row() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  IF NOT EXISTS (SELECT FROM chip_ledger WHERE user_id = NEW.user_id AND reason = 'redemption' AND ref_id = NEW.id)
-    OR (NEW.status = 'cancelled'
-      AND NOT EXISTS (SELECT FROM chip_ledger WHERE user_id = NEW.user_id AND reason = 'refund' AND ref_id = NEW.id))
-  THEN
+  IF NOT EXISTS (SELECT FROM chip_ledger WHERE user_id = NEW.user_id AND reason = TG_ARGV[0] AND ref_id = NEW.id) THEN
     RAISE EXCEPTION 'A redemption is paid for, and a cancelled one is refunded'
     USING ERRCODE = 'foreign_key_violation', CONSTRAINT = TG_NAME;
   END IF;
   RETURN NULL;
 END $$;
 --> statement-breakpoint
-CREATE CONSTRAINT TRIGGER redemptions_are_paid AFTER INSERT OR UPDATE OF status ON redemptions
-INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION redemptions_require_ledger_rows();
+CREATE CONSTRAINT TRIGGER redemptions_are_paid AFTER INSERT ON redemptions
+INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION redemptions_require_ledger_row('redemption');
+--> statement-breakpoint
+CREATE CONSTRAINT TRIGGER redemptions_are_refunded AFTER INSERT OR UPDATE OF status ON redemptions
+INITIALLY DEFERRED FOR EACH ROW WHEN (NEW.status = 'cancelled')
+EXECUTE FUNCTION redemptions_require_ledger_row('refund');
+--> statement-breakpoint
+-- Volatile, so that it sees what was committed while its caller waited for the member's lock. A subquery would not.
+CREATE FUNCTION redemption_was_abandoned(member_id uuid, redemption_id uuid) RETURNS boolean LANGUAGE plpgsql VOLATILE AS $$
+BEGIN
+  RETURN EXISTS (SELECT FROM abandoned_redemptions WHERE user_id = member_id AND id = redemption_id);
+END $$;
 --> statement-breakpoint
 -- The foreign key that ref_id cannot have, since its table depends on the reason. The audit asks the same question.
 CREATE FUNCTION chip_ledger_has_source(entry chip_ledger) RETURNS boolean LANGUAGE plpgsql STABLE AS $$

@@ -25,6 +25,8 @@ export interface LedgerQuery extends PageQuery {
 
 export interface LedgerEntry {
   id: string;
+  /** Counts one member's rows from 1, with no gaps. */
+  position: number;
   delta: number;
   reason: LedgerReason;
   /** The check-in, the redemption (for a refund too) or the milestone. */

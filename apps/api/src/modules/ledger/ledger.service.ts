@@ -22,24 +22,17 @@ const positionField = numberField({ min: 1, max: MAX_INTEGER, whole: true });
 const selectPage = (matches: SQL) =>
   statement<
     { userId: string; upTo: number; limit: number },
-    {
-      balance: number;
-      entries: LedgerEntry[] | null;
-      positions: number[] | null;
-    }
+    { balance: number; entries: LedgerEntry[] }
   >(
     ({ userId, upTo, limit }) => sql`
-      select balance, page.* from users, (
-        select json_agg(entry order by position desc) as entries, json_agg(position order by position desc) as positions
-        from (
-          select * from chip_ledger
-          where user_id = ${userId} and position <= ${upTo} and ${matches}
-          order by position desc limit ${limit}
-        ) l, lateral (
-          select id, delta, reason, ref_id as "refId", title, target, balance_after as "balanceAfter",
+      select balance, to_json(array(
+        select entry from (
+          select id, position, delta, reason, ref_id as "refId", title, target, balance_after as "balanceAfter",
             ${isoText('created_at')} as "createdAt"
-        ) entry
-      ) page where id = ${userId}`,
+          from chip_ledger where user_id = ${userId} and position <= ${upTo} and ${matches}
+        ) entry order by position desc limit ${limit}
+      )) as entries
+      from users where id = ${userId}`,
   );
 
 const SELECT_PAGE = {
@@ -75,8 +68,8 @@ export class LedgerService implements OnModuleInit {
     });
     if (!found) throw signedOut();
     return {
-      items: found.entries?.slice(0, limit) ?? [],
-      nextCursor: found.positions?.[limit]?.toString() ?? null,
+      items: found.entries.slice(0, limit),
+      nextCursor: found.entries[limit]?.position.toString() ?? null,
       balance: found.balance,
     };
   }

@@ -64,25 +64,21 @@ async function makeScene(api: TestApi) {
     randomUUID(),
   ];
   const { orm } = api.db;
-  await orm
-    .insert(pathways)
-    .values({
-      id: pathwayId,
-      partnerId,
-      title: 'Path',
-      description: '',
-      status: 'live',
-      createdAt: api.clock.iso(),
-    });
-  await orm
-    .insert(milestones)
-    .values({
-      id: milestoneId,
-      pathwayId,
-      title: 'Step',
-      position: 0,
-      chipBonus: BONUS,
-    });
+  await orm.insert(pathways).values({
+    id: pathwayId,
+    partnerId,
+    title: 'Path',
+    description: '',
+    status: 'live',
+    createdAt: api.clock.iso(),
+  });
+  await orm.insert(milestones).values({
+    id: milestoneId,
+    pathwayId,
+    title: 'Step',
+    position: 0,
+    chipBonus: BONUS,
+  });
   await orm.insert(tasks).values([
     { id: taskId, milestoneId, title: 'Read', position: 0, kind: 'manual' },
     {

@@ -1,5 +1,8 @@
+import { sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { Response } from 'supertest';
+import { lockMember } from '../../../database/lock-member';
+import { abandonedRedemptions } from '../../../database/schema/shop';
 import {
   askToRedeem,
   atCounter,
@@ -127,3 +130,22 @@ test('of several counters that confirm and cancel one code at once, one wins', (
     );
     expect(await api.pull(member, 'notifications')).toHaveLength(1);
   }));
+
+test('a request that waited behind its own settlement does not buy', async () => {
+  const member = await api.make.member({ chips: 30 });
+  const reward = await api.make.reward();
+  const id = randomUUID();
+  const waiting = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+
+  const { reply } = await api.db.transaction(async (tx) => {
+    await lockMember(tx, member.id);
+    const reply = askToRedeem(api, member, reward, id).then(({ body }) => body);
+    while ((await api.db.orm.execute(waiting)).length === 0);
+    await tx.orm
+      .insert(abandonedRedemptions)
+      .values({ userId: member.id, id, createdAt: api.clock.iso() });
+    return { reply };
+  });
+
+  expect(await reply).toMatchObject({ code: 'abandoned' });
+});
