@@ -2,8 +2,6 @@ import { Router, static as serveFolder } from 'express';
 import helmet from 'helmet';
 import { API_PREFIX } from '@yvo/contract';
 
-const MAPBOX = ['https://api.mapbox.com', 'https://*.tiles.mapbox.com'];
-
 const pageHeaders = helmet({
   contentSecurityPolicy: {
     useDefaults: false,
@@ -13,14 +11,8 @@ const pageHeaders = helmet({
       scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
       // react-native-web writes its styles into the page.
       styleSrc: ["'self'", "'unsafe-inline'"],
-      imgSrc: ["'self'", 'data:', 'blob:'],
-      connectSrc: [
-        "'self'",
-        'blob:',
-        'data:',
-        ...MAPBOX,
-        'https://*.sentry.io',
-      ],
+      imgSrc: ["'self'", 'data:', 'blob:', 'https://api.mapbox.com'],
+      connectSrc: ["'self'", 'blob:', 'data:', 'https://*.sentry.io'],
       workerSrc: ["'self'", 'blob:'],
       objectSrc: ["'none'"],
       baseUri: ["'none'"],

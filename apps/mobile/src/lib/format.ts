@@ -19,7 +19,7 @@ function reading(instant: Instant, timeZone?: string): Date {
 
 const dayOfReading = (date: Date) => Math.floor(date.getTime() / DAY_MS);
 
-const dayNumber = (instant: Instant, timeZone?: string) =>
+export const dayNumber = (instant: Instant, timeZone?: string) =>
   dayOfReading(reading(instant, timeZone));
 
 /** "1,250" */

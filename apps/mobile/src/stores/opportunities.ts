@@ -21,7 +21,7 @@ export function readOpportunities(): readonly Opportunity[] {
   return last.result;
 }
 
-function subscribe(onChange: () => void) {
+export function watchOpportunities(onChange: () => void) {
   const stopMirror = stores.mirror.store.subscribe(onChange);
   const stopOutbox = stores.outbox.store.subscribe(onChange);
   return () => {
@@ -31,10 +31,10 @@ function subscribe(onChange: () => void) {
 }
 
 export const useOpportunities = () =>
-  useSyncExternalStore(subscribe, readOpportunities);
+  useSyncExternalStore(watchOpportunities, readOpportunities);
 
 /** Renders again only when this one changes. */
 export const useOpportunity = (id: string | undefined) =>
-  useSyncExternalStore(subscribe, () =>
+  useSyncExternalStore(watchOpportunities, () =>
     readOpportunities().find((row) => row.id === id),
   );

@@ -1,0 +1,60 @@
+import {
+  Camera,
+  CircleLayer,
+  MapView,
+  setAccessToken,
+  setTelemetryEnabled,
+  ShapeSource,
+} from '@rnmapbox/maps';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors } from '@/constants/tokens';
+import {
+  MAP_HEIGHT,
+  MAP_STYLE,
+  MAP_ZOOM,
+  type VenueMapProps,
+} from './venueMapProps';
+
+const PIN = {
+  circleRadius: 9,
+  circleColor: colors.amber,
+  circleStrokeWidth: 3,
+  circleStrokeColor: colors.page,
+};
+
+/** A pin on a map that cannot be moved. */
+export default function MapboxPin({ token, at, onFail }: VenueMapProps) {
+  const [ready, setReady] = useState(false);
+  useEffect(() => {
+    setAccessToken(token)
+      .then(() => setTelemetryEnabled(false))
+      .then(() => setReady(true), onFail);
+  }, [token, onFail]);
+  if (!ready) return <View style={styles.map} />;
+
+  const coordinates = [at.lng, at.lat];
+  return (
+    <MapView
+      styleURL={`mapbox://styles/${MAP_STYLE}`}
+      scrollEnabled={false}
+      zoomEnabled={false}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      scaleBarEnabled={false}
+      onMapLoadingError={onFail}
+      style={styles.map}
+    >
+      <Camera
+        centerCoordinate={coordinates}
+        zoomLevel={MAP_ZOOM}
+        animationMode="none"
+      />
+      <ShapeSource id="venue" shape={{ type: 'Point', coordinates }}>
+        <CircleLayer id="pin" style={PIN} />
+      </ShapeSource>
+    </MapView>
+  );
+}
+
+const styles = StyleSheet.create({ map: { height: MAP_HEIGHT } });
