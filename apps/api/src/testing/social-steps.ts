@@ -1,4 +1,9 @@
-import type { FeedQuery, FeedReply, Friendship } from '@yvo/contract';
+import type {
+  FeedEvent,
+  FeedQuery,
+  FeedReply,
+  Friendship,
+} from '@yvo/contract';
 import type { TestAccount } from './fixtures';
 import type { TestApi } from './test-api';
 
@@ -36,6 +41,22 @@ export function socialSteps(api: TestApi) {
       .body;
   }
 
+  const feed = async (
+    member: TestAccount,
+    query: FeedQuery = {},
+  ): Promise<FeedReply> =>
+    (await api.as(member).get('/feed').query(query).expect(200)).body;
+
+  async function wholeFeed(
+    member: TestAccount,
+    query: FeedQuery = {},
+  ): Promise<FeedEvent[]> {
+    const { items, nextCursor: cursor } = await feed(member, query);
+    return cursor
+      ? [...items, ...(await wholeFeed(member, { ...query, cursor }))]
+      : items;
+  }
+
   return {
     ask,
     befriend,
@@ -53,11 +74,8 @@ export function socialSteps(api: TestApi) {
       swipe(member, opportunity, { kind: 'unswipe' }),
     block: (member: TestAccount, other: Identified) =>
       api.as(member).post('/blocks').send({ userId: other.id }).expect(201),
-    feed: async (
-      member: TestAccount,
-      query: FeedQuery = {},
-    ): Promise<FeedReply> =>
-      (await api.as(member).get('/feed').query(query).expect(200)).body,
+    feed,
+    wholeFeed,
 
     /** Two new members who are friends. */
     async friends() {

@@ -4,26 +4,31 @@ import { Clock } from '../../common/clock';
 import { Database } from '../../database/database';
 import { statement } from '../../database/statement';
 import { LiveUpdates } from '../realtime/live-updates';
-import { eventJson, toChanges, type EventRow } from './event-rows';
+import {
+  eventColumns,
+  joinSubject,
+  toChanges,
+  type EventRow,
+} from './event-rows';
 import { friendsOf, isShared } from './visibility';
 
-/** The events of some sources, in groups that one set of friends may see. */
+/** The events of some sources, each with the friends who may see it. */
 const deliveriesOf = statement<
   { sourceIds: string[]; now: string },
-  { audience: string; rows: EventRow[] }
+  EventRow & { audience: string }
 >(
   (p) => sql`
-    with news as materialized (select * from activity_events where source_id = any(${p.sourceIds}::uuid[]))
-    select shown.audience, json_agg(
-      json_build_object('event', ${eventJson('shown', 'author')}, 'removed', shown.removed_at is not null)
-      order by shown.created_at desc, shown.id desc) as rows
+    -- The subquery hides the list's length, or PostgreSQL would plan afresh for each call.
+    with news as materialized (select * from activity_events where source_id = any((select ${p.sourceIds}::uuid[])::uuid[]))
+    select ${eventColumns('shown', 'author')}, shown.audience
     from users author cross join lateral (
       with friend as materialized ${friendsOf(sql`author.id`, p.now)}
       select news.*,
         (select string_agg(friend.id::text, ',') from friend where ${isShared('news', 'friend', 'author')}) as audience
       from news where news.user_id = author.id offset 0) shown
+      ${joinSubject('shown')}
     where author.id = any(array(select user_id from news)) and shown.audience is not null
-    group by author.id, shown.audience`,
+    order by shown.created_at desc, shown.id desc`,
 );
 
 /** Sends committed events to the friends who may see them now. */
@@ -63,7 +68,13 @@ export class ActivityAnnouncer {
       sourceIds,
       now: this.clock.iso(),
     });
-    for (const { audience, rows } of deliveries)
+    const byAudience = new Map<string, EventRow[]>();
+    for (const row of deliveries) {
+      const rows = byAudience.get(row.audience) ?? [];
+      byAudience.set(row.audience, rows);
+      rows.push(row);
+    }
+    for (const [audience, rows] of byAudience)
       this.live.send(audience.split(','), 'activity', toChanges(rows));
   }
 }

@@ -1,40 +1,68 @@
-import type { FeedChanges, FeedEvent } from '@yvo/contract';
+import type {
+  ActivityType,
+  FeedChanges,
+  FeedEvent,
+  FeedOpportunity,
+} from '@yvo/contract';
 import { sql } from 'drizzle-orm';
-import { personJson } from './visibility';
 
-/** An event as queries give it. A removed one travels as its ids only. */
-export interface EventRow {
-  event: FeedEvent;
+/** An event as queries give it. Plain columns cost PostgreSQL far less than JSON. A reward has only a title and a partner. */
+export interface EventRow extends FeedOpportunity {
+  id: string;
+  type: ActivityType;
+  refId: string;
+  createdAt: string;
   removed: boolean;
+  userId: string;
+  handle: string;
+  displayName: string;
 }
 
-const isoText = (column: string) =>
-  `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+/** The select list of an `EventRow`, from the aliases of an event and of its author. It needs `joinSubject`. */
+export const eventColumns = (event: string, author: string) =>
+  sql.raw(`${event}.id, ${event}.type, ${event}.ref_id as "refId", ${event}.created_at as "createdAt",
+    ${event}.removed_at is not null as removed,
+    ${author}.id as "userId", ${author}.handle, ${author}.display_name as "displayName",
+    subject.title, (select name from partners where id = subject.partner_id) as "partnerName", to_json(subject.tags) as tags,
+    subject.start_at as "startAt", subject.end_at as "endAt", subject.time_zone as "timeZone",
+    subject.chip_value as "chipValue", subject.cancelled`);
 
-/** A `FeedEvent` as JSON, from the aliases of an event and of its author. */
-export function eventJson(event: string, author: string) {
-  const common = sql`'id', ${sql.raw(event)}.id, 'type', ${sql.raw(event)}.type, 'user', ${personJson(author)},
-    'refId', ${sql.raw(event)}.ref_id, 'createdAt', ${sql.raw(isoText(`${event}.created_at`))}`;
-  return sql`case ${sql.raw(event)}.type
-    when 'redeemed' then json_build_object(${common}, 'reward', (
-      select json_build_object('title', r.title, 'partnerName', p.name)
-      from rewards r join partners p on p.id = r.partner_id where r.id = ${sql.raw(event)}.ref_id))
-    else json_build_object(${common}, 'opportunity', (
-      select json_build_object('title', o.title, 'partnerName', p.name, 'tags', o.tags,
-        'startAt', ${sql.raw(isoText('o.start_at'))}, 'endAt', ${sql.raw(isoText('o.end_at'))},
-        'timeZone', o.time_zone, 'chipValue', o.chip_value, 'cancelled', o.status = 'cancelled')
-      from opportunities o join partners p on p.id = o.partner_id where o.id = ${sql.raw(event)}.ref_id))
-    end`;
+export const joinSubject = (event: string) =>
+  sql.raw(`left join lateral (
+    select title, partner_id, tags, start_at, end_at, time_zone, chip_value, status = 'cancelled' as cancelled
+    from opportunities where id = ${event}.ref_id and ${event}.type <> 'redeemed'
+    union all
+    select title, partner_id, null, null, null, null, null, null
+    from rewards where id = ${event}.ref_id and ${event}.type = 'redeemed'
+    limit 1) subject on true`);
+
+export function toEvent(row: EventRow): FeedEvent {
+  const { id, type, refId, createdAt, title, partnerName } = row;
+  const user = {
+    id: row.userId,
+    handle: row.handle,
+    displayName: row.displayName,
+  };
+  if (type === 'redeemed')
+    return { id, type, user, refId, createdAt, reward: { title, partnerName } };
+  const { tags, startAt, endAt, timeZone, chipValue, cancelled } = row;
+  const opportunity = {
+    title,
+    partnerName,
+    tags,
+    startAt,
+    endAt,
+    timeZone,
+    chipValue,
+    cancelled,
+  };
+  return { id, type, user, refId, createdAt, opportunity };
 }
 
+/** A removed event travels as its ids only. */
 export const toChanges = (rows: EventRow[]): FeedChanges => ({
-  items: rows.filter((row) => !row.removed).map((row) => row.event),
+  items: rows.filter((row) => !row.removed).map(toEvent),
   removed: rows
     .filter((row) => row.removed)
-    .map(({ event: { id, type, user, refId } }) => ({
-      id,
-      type,
-      userId: user.id,
-      refId,
-    })),
+    .map(({ id, type, userId, refId }) => ({ id, type, userId, refId })),
 });

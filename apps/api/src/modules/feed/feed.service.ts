@@ -13,7 +13,7 @@ import { Clock } from '../../common/clock';
 import { readTimeCursor, toPage, type PageDto } from '../../common/paging';
 import { Database } from '../../database/database';
 import { activityEvents } from '../../database/schema/social';
-import { toChanges } from '../activity/event-rows';
+import { toChanges, toEvent, type EventRow } from '../activity/event-rows';
 import { Jobs } from '../jobs/jobs';
 import type { FeedDto } from './dto/feed.dto';
 import {
@@ -28,8 +28,11 @@ const CATCH_UP_MS = 30 * DAY_MS;
 // A day longer, so that no clock or slow transaction lets a catch-up outlive a removal that it needs.
 const REMOVALS_KEPT_MS = CATCH_UP_MS + DAY_MS;
 
-const eventPage = (events: FeedEvent[], limit: number) =>
-  toPage(events, limit, (last) => [cursorAfter(last)]);
+/** A reply with no events is one row whose event columns are null. */
+const eventsIn = (rows: EventRow[]) => rows.filter(({ id }) => id !== null);
+
+const eventPage = (rows: EventRow[], limit: number) =>
+  toPage(eventsIn(rows).map(toEvent), limit, (last) => [cursorAfter(last)]);
 
 @Injectable()
 export class FeedService implements OnModuleInit {
@@ -62,12 +65,12 @@ export class FeedService implements OnModuleInit {
     friendId: string,
     query: PageDto,
   ): Promise<Page<FeedEvent>> {
-    const found = await this.db.first(friendPage, {
+    const rows = await this.db.all(friendPage, {
       ...this.paging(viewerId, query),
       friendId,
     });
-    if (!found) throw notFound('friend');
-    return eventPage(found.events, query.limit);
+    if (rows.length === 0) throw notFound('friend');
+    return eventPage(rows, query.limit);
   }
 
   private paging(viewerId: string, { cursor, limit }: PageDto) {
@@ -81,13 +84,14 @@ export class FeedService implements OnModuleInit {
 
   private async page(viewerId: string, query: PageDto): Promise<FeedReply> {
     const paging = this.paging(viewerId, query);
-    const found = await this.db.first(feedPage, paging);
-    if (!found) throw new Error('An aggregate gave no row');
+    const rows = await this.db.all(feedPage, paging);
+    const [head] = rows;
+    if (!head) throw new Error('The page has no position');
     return {
-      ...eventPage(found.events, query.limit),
+      ...eventPage(rows, query.limit),
       removed: [],
       fresh: query.cursor === undefined,
-      position: writePosition(paging.now, found.position),
+      position: writePosition(paging.now, head.position),
     };
   }
 
@@ -101,19 +105,20 @@ export class FeedService implements OnModuleInit {
       typeof after === 'string' ? await this.positionOf(after) : after;
     const now = this.clock.iso();
     if (!from || Date.parse(now) - from.takenAt > CATCH_UP_MS) return undefined;
-    const changes = await this.db.first(feedChangesSince, {
+    const rows = await this.db.all(feedChangesSince, {
       ...from,
       viewerId,
       now,
       lastEventId,
       limit: LIMITS.pageItems + 1,
     });
-    if (!changes || changes.stale) return undefined;
+    const [head] = rows;
+    if (!head || head.stale) return undefined;
     return {
-      ...toChanges(changes.rows),
+      ...toChanges(eventsIn(rows)),
       nextCursor: null,
       fresh: false,
-      position: writePosition(now, changes.position),
+      position: writePosition(now, head.position),
     };
   }
 

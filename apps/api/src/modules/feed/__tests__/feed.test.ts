@@ -8,6 +8,7 @@ import { opportunities } from '../../../database/schema/opportunities';
 import { rewards } from '../../../database/schema/shop';
 import { activityEvents } from '../../../database/schema/social';
 import { jobRuns } from '../../../database/schema/system';
+import { atCounter, redeem } from '../../../testing/shop-steps';
 import { socialSteps } from '../../../testing/social-steps';
 import { startTestApi } from '../../../testing/test-api';
 
@@ -34,15 +35,6 @@ async function checkIn(member, { id, lat, lng }, capturedAt = api.clock.iso()) {
     capturedAt,
   });
   expect(result.status).toBe('accepted');
-}
-
-async function redeem(member, { id: rewardId, cost }) {
-  const reply = await api
-    .as(member)
-    .post('/redemptions')
-    .send({ id: randomUUID(), rewardId, cost })
-    .expect(201);
-  return reply.body;
 }
 
 const insertEvents = (events) =>
@@ -85,7 +77,7 @@ describe('pages', () => {
       createdAt: api.clock.iso(),
     });
     await checkIn(author, onNow, api.clock.iso(-1000));
-    await redeem(author, reward);
+    await redeem(api, author, reward);
 
     const about = (type, { id }) => ({
       id: expect.any(String),
@@ -164,16 +156,10 @@ describe('pages', () => {
             .map(({ createdAt, id }) => `${createdAt} ${id}`)
             .sort()
             .reverse();
-          const read = [];
-          let cursor;
-          do {
-            const page = await steps.feed(reader, { limit, cursor });
-            read.push(
-              ...page.items.map(({ createdAt, id }) => `${createdAt} ${id}`),
-            );
-            cursor = page.nextCursor;
-          } while (cursor);
-          expect(read).toEqual(expected);
+          const read = await steps.wholeFeed(reader, { limit });
+          expect(read.map(({ createdAt, id }) => `${createdAt} ${id}`)).toEqual(
+            expected,
+          );
         },
       ),
       { seed: 5, numRuns: 8 },
@@ -274,14 +260,15 @@ describe.each([
     const { reader, author, opportunity } = await withOneEvent();
     await api.make.chips(author, 30);
     const reward = await api.make.reward();
-    const { code } = await redeem(author, reward);
+    const { code } = await redeem(api, author, reward);
     const before = await steps.feed(reader);
     await steps.undo(author, opportunity);
-    await api
-      .as(await api.make.staff({ id: reward.partnerId }))
-      .post('/partner/redemptions/cancel')
-      .send({ code })
-      .expect(200);
+    await atCounter(
+      api,
+      await api.make.staff({ id: reward.partnerId }),
+      'cancel',
+      code,
+    ).expect(200);
     const reply = await catchUp(reader, before);
     expect(reply).toMatchObject({ fresh: false, items: [] });
     expect(reply.removed).toEqual(
@@ -302,7 +289,7 @@ describe.each([
       await api.make.opportunity(),
     ];
     await api.make.chips(author, 5);
-    await redeem(author, reward);
+    await redeem(api, author, reward);
     await steps.interest(author, other);
     const before = await steps.feed(reader);
     await change(opportunities, opportunity, { status: 'cancelled' });
