@@ -7,6 +7,7 @@ export const links = {
   me: '/me',
   chips: '/chips',
   friends: '/friends',
+  scanFriend: '/friends/scan',
   notifications: '/notifications',
   pathways: '/pathways',
   impact: '/impact',

@@ -17,3 +17,7 @@ export const hasSocialFeatures = (
 /** Members of this age or more, and members under `ADULT_AGE`, cannot find or befriend each other. */
 export const KEPT_APART_AGE = 21;
 export const ADULT_AGE = 18;
+
+/** The year from whose first day a member has the social features. */
+export const socialFromYear = (birthYear: number) =>
+  birthYear + SOCIAL_MIN_AGE + 1;

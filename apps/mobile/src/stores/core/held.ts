@@ -4,9 +4,12 @@ import {
   type FeedEvent,
 } from '@yvo/contract';
 
+/** An event that came by socket is unconfirmed, and stays only if the next catch-up agrees. */
+export type HeldEvent = FeedEvent & { unconfirmed?: true };
+
 /** Mirrored lists that have a catch-up of their own, outside `/pull`. */
 export interface SourceRows {
-  feed: FeedEvent;
+  feed: HeldEvent;
 }
 
 export type SourceName = keyof SourceRows;

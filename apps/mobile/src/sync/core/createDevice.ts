@@ -60,11 +60,7 @@ export function createDevice(options: DeviceOptions) {
     timing,
   });
   for (const source of sources) {
-    source.listen({
-      onLive: live.on,
-      patch: (change) => patch(source.name, change),
-      hint: () => hint([source.name]),
-    });
+    source.listen({ stores, onLive: live.on, patch, hint });
   }
 
   const push = createPusher(client.api, stores, puller, (answered) => {

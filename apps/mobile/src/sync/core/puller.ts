@@ -115,7 +115,7 @@ export function createPuller(api: AxiosInstance, stores: Stores) {
         const [me] = mirror.rows('me');
         if (!me) return {};
         const held = heldIn(state(), source.name);
-        const next = await source.catchUp({ api, signal, held, me });
+        const next = await source.catchUp({ api, stores, signal, held, me });
         if (signal.aborted) throw new Error('The catch-up was called off.');
         return next === held ? {} : { [source.name]: next };
       }),

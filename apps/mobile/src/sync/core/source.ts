@@ -1,6 +1,13 @@
 import type { LiveEvents, Me } from '@yvo/contract';
 import type { AxiosInstance } from 'axios';
-import type { Held, SourceName, SourceRows } from '@/stores/core/held';
+import type { Stores } from '@/stores/core/createStores';
+import type {
+  Held,
+  MirrorName,
+  MirrorRows,
+  SourceName,
+  SourceRows,
+} from '@/stores/core/held';
 
 export type OnLive = <Event extends keyof LiveEvents>(
   event: Event,
@@ -20,6 +27,7 @@ export interface Source<Name extends SourceName = SourceName> {
    */
   catchUp(context: {
     api: AxiosInstance;
+    stores: Stores;
     signal: AbortSignal;
     held: Held<SourceRows[Name]> | undefined;
     me: Me;
@@ -27,10 +35,14 @@ export interface Source<Name extends SourceName = SourceName> {
 
   /** Called once for each device. */
   listen(context: {
+    stores: Stores;
     onLive: OnLive;
-    /** Changes the rows now. It is run again on top of a catch-up that was under way, so it must be repeatable. */
-    patch(change: RowsChange<SourceRows[Name]>): void;
-    /** Asks for a catch-up soon. */
-    hint(): void;
+    /** Changes a list's rows now. It is run again on top of a catch-up that was under way, so it must be repeatable. */
+    patch<List extends MirrorName>(
+      list: List,
+      change: RowsChange<MirrorRows[List]>,
+    ): void;
+    /** Asks for lists to be brought up to date soon. */
+    hint(lists: readonly MirrorName[]): void;
   }): void;
 }
