@@ -3,6 +3,7 @@ import { eq, sql } from 'drizzle-orm';
 import { hash, randomBytes } from 'node:crypto';
 import type { Account } from '../../common/access';
 import { Clock } from '../../common/clock';
+import { batched } from '../../database/batched';
 import { Database, type Queries, type Tx } from '../../database/database';
 import { sessions } from '../../database/schema/accounts';
 import { statement } from '../../database/statement';
@@ -10,17 +11,27 @@ import { LiveUpdates } from '../realtime/live-updates';
 
 export const hashToken = (token: string) => hash('sha256', token, 'base64url');
 
-const accountOfSession = statement<{ tokenHash: string }, Account>(
-  ({ tokenHash }) => sql`
-    select u.id, u.role, u.partner_id as "partnerId", u.handle, u.display_name as "displayName",
+const accountsOfSessions = statement<
+  { tokenHashes: string[] },
+  Account & { tokenHash: string }
+>(
+  ({ tokenHashes }) => sql`
+    select s.token_hash as "tokenHash", u.id, u.role, u.partner_id as "partnerId", u.handle, u.display_name as "displayName",
       u.birth_year as "birthYear", u.home_lat as "homeLat", u.home_lng as "homeLng",
       u.radius_km as "radiusKm", to_json(u.interest_tags) as "interestTags"
     from sessions s join users u on u.id = s.user_id
-    where s.token_hash = ${tokenHash} and u.deleted_at is null and u.suspended_at is null`,
+    where s.token_hash = any(array(select unnest(${tokenHashes}::text[]))) and u.deleted_at is null and u.suspended_at is null`,
 );
 
 @Injectable()
 export class SessionsService {
+  private readonly lookUp = batched(async (tokenHashes: string[]) => {
+    const rows = await this.db.all(accountsOfSessions, { tokenHashes });
+    return new Map(
+      rows.map(({ tokenHash, ...account }) => [tokenHash, account]),
+    );
+  });
+
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
@@ -39,7 +50,7 @@ export class SessionsService {
 
   /** Read on every request, so that a sign-out or a suspension holds at once in every process. */
   accountOf(tokenHash: string): Promise<Account | undefined> {
-    return this.db.first(accountOfSession, { tokenHash });
+    return this.lookUp(tokenHash);
   }
 
   end(tokenHash: string): Promise<void> {
