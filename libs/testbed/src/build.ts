@@ -3,6 +3,9 @@ import { REPOSITORY_ROOT } from './programs';
 
 /** Builds workspaces, or all of them. Nx restores from its cache those whose sources have not changed. */
 export function build(...workspaces: string[]): void {
+  console.error(
+    'Building what has changed. The first web build takes a minute or two.',
+  );
   execFileSync(
     process.execPath,
     [
