@@ -15,10 +15,9 @@ export interface FeedReward {
 
 export interface FeedOpportunity extends Pick<
   Opportunity,
-  'title' | 'tags' | 'startAt' | 'endAt' | 'timeZone' | 'chipValue'
+  'title' | 'tags' | 'startAt' | 'endAt' | 'timeZone' | 'chipValue' | 'status'
 > {
   partnerName: string;
-  cancelled: boolean;
 }
 
 interface EventBase {

@@ -25,11 +25,11 @@ export const eventColumns = (event: string, author: string) =>
     ${author}.id as "userId", ${author}.handle, ${author}.display_name as "displayName",
     subject.title, (select name from partners where id = subject.partner_id) as "partnerName", to_json(subject.tags) as tags,
     subject.start_at as "startAt", subject.end_at as "endAt", subject.time_zone as "timeZone",
-    subject.chip_value as "chipValue", subject.cancelled`);
+    subject.chip_value as "chipValue", subject.status`);
 
 export const joinSubject = (event: string) =>
   sql.raw(`left join lateral (
-    select title, partner_id, tags, start_at, end_at, time_zone, chip_value, status = 'cancelled' as cancelled
+    select title, partner_id, tags, start_at, end_at, time_zone, chip_value, status
     from opportunities where id = ${event}.ref_id and ${event}.type <> 'redeemed'
     union all
     select title, partner_id, null, null, null, null, null, null
@@ -45,7 +45,7 @@ export function toEvent(row: EventRow): FeedEvent {
   };
   if (type === 'redeemed')
     return { id, type, user, refId, createdAt, reward: { title, partnerName } };
-  const { tags, startAt, endAt, timeZone, chipValue, cancelled } = row;
+  const { tags, startAt, endAt, timeZone, chipValue, status } = row;
   const opportunity = {
     title,
     partnerName,
@@ -54,7 +54,7 @@ export function toEvent(row: EventRow): FeedEvent {
     endAt,
     timeZone,
     chipValue,
-    cancelled,
+    status,
   };
   return { id, type, user, refId, createdAt, opportunity };
 }

@@ -3,7 +3,10 @@ import { firstName, formatList, formatNumber } from '@/lib/format';
 
 export type Phase = 'upcoming' | 'onNow' | 'over' | 'cancelled';
 
-export function phaseOf(row: Opportunity, now: number): Phase {
+export function phaseOf(
+  row: Pick<Opportunity, 'status' | 'startAt' | 'endAt'>,
+  now: number,
+): Phase {
   if (row.status !== 'published') return 'cancelled';
   if (Date.parse(row.endAt) <= now) return 'over';
   return Date.parse(row.startAt) <= now ? 'onNow' : 'upcoming';

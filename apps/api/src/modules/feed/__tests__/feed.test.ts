@@ -98,7 +98,7 @@ describe('pages', () => {
       timeZone,
       chipValue,
       partnerName: 'Greenway Friends',
-      cancelled: false,
+      status: 'published',
     });
     expect((await steps.feed(reader)).items).toEqual([
       {
@@ -301,7 +301,7 @@ describe.each([
     expect(items.map((event) => event.reward ?? event.opportunity)).toEqual(
       expect.arrayContaining(
         [
-          { cancelled: true },
+          { status: 'cancelled' },
           { title: 'Iced tea' },
           { partnerName: 'Greenway Trust' },
         ].map((part) => expect.objectContaining(part)),

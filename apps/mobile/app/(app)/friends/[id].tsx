@@ -1,0 +1,1 @@
+export { FriendScreen as default } from '@/features/friends/FriendScreen';

@@ -1,0 +1,1 @@
+export { ScanFriendScreen as default } from '@/features/friends/ScanFriendScreen';

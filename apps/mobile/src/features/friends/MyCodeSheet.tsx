@@ -1,0 +1,31 @@
+import { QrCode } from '@/components/ui/QrCode';
+import { Sheet } from '@/components/ui/Sheet';
+import { Stack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { useMe } from '@/stores/mirror';
+import { friendCode } from './friendCode';
+
+export function MyCodeSheet({
+  open,
+  onClose,
+}: {
+  open: boolean;
+  onClose: () => void;
+}) {
+  const handle = useMe()?.handle;
+  if (!handle) return null;
+  const code = friendCode(handle);
+  return (
+    <Sheet open={open} title="Your friend code" onClose={onClose}>
+      <Stack center>
+        <QrCode value={code} label={`QR code of ${code}`} />
+        <Text variant="subheading" selectable center>
+          {code}
+        </Text>
+        <Text color="secondary" center>
+          Show it to people you know. Don’t post it online.
+        </Text>
+      </Stack>
+    </Sheet>
+  );
+}
