@@ -3,7 +3,9 @@
 /* global BUILD */
 const CACHE = `app-${BUILD.version}`;
 const PAGE = '/index.html';
-const FILES = new Set(BUILD.files);
+const FILES = new Set(
+  BUILD.files.map((file) => new URL(file, self.location).pathname),
+);
 
 // A new build waits until the old one's tabs are closed, because they may still need its chunks.
 self.addEventListener('install', (event) =>

@@ -3,8 +3,8 @@ const { createHash } = require('node:crypto');
 const { readdirSync, readFileSync, writeFileSync } = require('node:fs');
 const { join, relative, resolve, sep } = require('node:path');
 
-// Maps, the QR reader and crash reports are large, and of no use without a connection.
-const NEEDS_CONNECTION = /(^|\/)(mapbox-gl|sentry)-[^/]*$|\.wasm$/;
+// The QR reader and crash reports are large, and of no use without a connection.
+const NEEDS_CONNECTION = /(^|\/)sentry-[^/]*$|\.wasm$/;
 const NOT_THE_APP = /^(sw\.js|metadata\.json)$|\.map$/;
 
 const dist = resolve(process.argv[2] ?? 'dist');
@@ -20,7 +20,7 @@ for (const file of files) hash.update(readFileSync(join(dist, file)));
 
 const build = {
   version: hash.digest('hex').slice(0, 16),
-  files: files.map((file) => encodeURI(`/${file}`)),
+  files: files.map((file) => `/${file}`),
 };
 const worker = readFileSync(require.resolve('./service-worker.js'), 'utf8');
 writeFileSync(
