@@ -119,7 +119,6 @@ export function SubjectCard({ event, nowMs, mine }: Props) {
           spokenLabel={
             mine ? `Added: ${title}. Remove my interest` : `Me too: ${title}`
           }
-          icon={mine ? 'check' : undefined}
           variant={mine ? 'secondary' : 'primary'}
           onPress={() => setInterest(event.refId, !mine)}
         />

@@ -1,11 +1,9 @@
 import { links, type Person } from '@yvo/contract';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { Avatar } from '@/components/ui/Avatar';
-import { Button } from '@/components/ui/Button';
+import { View } from 'react-native';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { IconButton } from '@/components/ui/IconButton';
 import { List } from '@/components/ui/List';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
@@ -14,7 +12,9 @@ import { UntilLoaded } from '@/features/shell/UntilLoaded';
 import { firstName } from '@/lib/format';
 import { useCollection } from '@/stores/mirror';
 import { refresh } from '@/sync/pull';
+import { ButtonPair } from './ButtonPair';
 import { unblockMember } from './friendActions';
+import { personContent } from './PersonRow';
 import { SocialGate } from './SocialOff';
 
 export function BlockedScreen() {
@@ -47,28 +47,21 @@ export function BlockedScreen() {
             </UntilLoaded>
           }
           renderItem={({ item: person }) => (
-            <Row
-              left={<Avatar person={person} />}
-              title={person.displayName}
-              subtitle={`@${person.handle}`}
-              actions={
-                <>
-                  <IconButton
-                    icon="flag"
-                    color="secondary"
-                    label={`Report ${person.displayName}`}
-                    onPress={() => setChosen({ person, to: 'report' })}
-                  />
-                  <Button
-                    small
-                    variant="secondary"
-                    label="Unblock"
-                    spokenLabel={`Unblock ${person.displayName}`}
-                    onPress={() => setChosen({ person, to: 'unblock' })}
-                  />
-                </>
-              }
-            />
+            <View>
+              <Row {...personContent(person)} />
+              <ButtonPair
+                left={{
+                  label: 'Report',
+                  spokenLabel: `Report ${person.displayName}`,
+                  onPress: () => setChosen({ person, to: 'report' }),
+                }}
+                right={{
+                  label: 'Unblock',
+                  spokenLabel: `Unblock ${person.displayName}`,
+                  onPress: () => setChosen({ person, to: 'unblock' }),
+                }}
+              />
+            </View>
           )}
         />
         {chosen?.to === 'report' && (

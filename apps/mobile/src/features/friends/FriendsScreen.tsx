@@ -2,16 +2,17 @@ import { links, type Person } from '@yvo/contract';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { GroupLabel } from '@/components/ui/GroupLabel';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
-import { Inline, Stack } from '@/components/ui/Stack';
+import { Stack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/tokens';
 import { UntilLoaded } from '@/features/shell/UntilLoaded';
 import { useCollection } from '@/stores/mirror';
 import { refresh } from '@/sync/pull';
+import { ButtonPair } from './ButtonPair';
 import { HandleSearch } from './HandleSearch';
 import { MyCodeSheet } from './MyCodeSheet';
 import { PersonRow } from './PersonRow';
@@ -42,24 +43,14 @@ export function FriendsScreen() {
                 onOptions={setChosen}
               />
               {typed === '' && (
-                <Inline wrap>
-                  <Button
-                    small
-                    variant="secondary"
-                    icon="grid"
-                    label="My code"
-                    onPress={showCode}
-                    style={styles.half}
-                  />
-                  <Button
-                    small
-                    variant="secondary"
-                    icon="maximize"
-                    label="Scan a code"
-                    onPress={() => router.push(links.scanFriend)}
-                    style={styles.half}
-                  />
-                </Inline>
+                <ButtonPair
+                  left={{ icon: 'grid', label: 'My code', onPress: showCode }}
+                  right={{
+                    icon: 'maximize',
+                    label: 'Scan a code',
+                    onPress: () => router.push(links.scanFriend),
+                  }}
+                />
               )}
             </Stack>
           }
@@ -72,7 +63,14 @@ export function FriendsScreen() {
           }
           renderItem={({ item: row }) =>
             row.type === 'heading' ? (
-              <GroupLabel spaced>{row.label}</GroupLabel>
+              <>
+                <GroupLabel spaced>{row.label}</GroupLabel>
+                {row.key === 'Requests' && (
+                  <Text variant="small" color="muted">
+                    Only accept people you know in real life.
+                  </Text>
+                )}
+              </>
             ) : (
               <PersonRow
                 person={row.friendship.user}
@@ -105,5 +103,4 @@ function NoFriends({ onShowCode }: { onShowCode: () => void }) {
 
 const styles = StyleSheet.create({
   header: { paddingTop: space.xs },
-  half: { flexGrow: 1, flexBasis: 130 },
 });

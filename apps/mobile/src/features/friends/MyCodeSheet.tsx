@@ -23,7 +23,7 @@ export function MyCodeSheet({
           {code}
         </Text>
         <Text color="secondary" center>
-          Show it to people you know. Don’t post it online.
+          Only show it to people you know.
         </Text>
       </Stack>
     </Sheet>

@@ -31,7 +31,7 @@ export function SocialOff() {
       icon="shield"
       accent="green"
       title={`Friends start in ${socialFromYear(me.birthYear)}`}
-      message={`To keep you safe, friends and the feed stay off until we're sure you're ${SOCIAL_MIN_AGE}. Other members can't find you. Everything else is yours to use.`}
+      message={`To keep you safe, friends and the feed stay off until we're sure you're ${SOCIAL_MIN_AGE}. Other members can't find you.`}
       action={{
         label: 'Find something to do',
         onPress: () => router.navigate(links.discover),

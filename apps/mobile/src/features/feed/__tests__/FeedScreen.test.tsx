@@ -13,13 +13,14 @@ jest.mock('expo-router', () => ({
   useIsFocused: () => true,
 }));
 
+jest.useFakeTimers();
+
 beforeEach(async () => {
   await stores.openAccount('me');
   hold('me', [me()]);
   hold('friendships', [friendship('Maya')]);
 });
 afterEach(async () => {
-  screen.unmount();
   await stores.closeAccount();
   await stores.eraseOutbox('me');
 });

@@ -33,6 +33,8 @@ api.defaults.adapter = (config) =>
     new AxiosError('Network Error', AxiosError.ERR_NETWORK, config),
   );
 
+jest.useFakeTimers();
+
 beforeEach(() => {
   hold('me', [me()]);
   hold('blocked', [person('Rex')]);
@@ -43,7 +45,6 @@ beforeEach(() => {
   ]);
 });
 afterEach(async () => {
-  screen.unmount();
   await stores.closeAccount();
 });
 
