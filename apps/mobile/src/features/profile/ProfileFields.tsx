@@ -45,7 +45,7 @@ export function BirthYearField({ form, onEnter }: ProfilePartProps) {
       hint="Check it twice. Only a moderator can change it later."
       placeholder="YYYY"
       inputMode="numeric"
-      autoComplete="birthdate-year"
+      autoComplete="off"
     />
   );
 }
