@@ -3,7 +3,14 @@ import {
   useCameraPermissions,
   type BarcodeSettings,
 } from 'expo-camera';
-import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
@@ -21,8 +28,6 @@ interface Props {
 
 const QR_ONLY: BarcodeSettings = { barcodeTypes: ['qr'] };
 const OUT_OF_VIEW_MS = 2000;
-
-prepareQrDecoder();
 
 /** The camera in an amber frame. It asks for permission only when tapped. Always put typed entry beside it. */
 export function Scanner(props: Props) {
@@ -65,6 +70,11 @@ function Viewfinder({ onBroken, ...props }: Props & { onBroken: () => void }) {
   useLayoutEffect(() => {
     latest.current = props;
   });
+
+  const giveUp = useEffectEvent(onBroken);
+  useEffect(() => {
+    prepareQrDecoder().catch(() => giveUp());
+  }, []);
 
   function see({ data: text }: { data: string }) {
     const before = lastSeen.current;

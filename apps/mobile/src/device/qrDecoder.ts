@@ -1,2 +1,2 @@
 /** iOS and Android read QR codes themselves. */
-export function prepareQrDecoder(): void {}
+export async function prepareQrDecoder(): Promise<void> {}

@@ -76,7 +76,7 @@ export function RewardCard({
           </View>
         )}
       </Cover>
-      <Stack gap="sm" style={styles.body}>
+      <Stack gap="xs" style={styles.body}>
         <Stack gap="xs" style={styles.names}>
           <Text strong numberOfLines={2}>
             {title}
@@ -113,7 +113,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.page,
   },
-  body: { flexGrow: 1, padding: space.md, paddingBottom: 10 },
-  names: { flexGrow: 1 },
-  progress: { height: 4 },
+  body: { flexGrow: 1, padding: space.md, paddingBottom: space.sm },
+  names: { flexGrow: 1, paddingBottom: space.xs },
+  progress: { height: 4, marginBottom: space.xs },
 });
