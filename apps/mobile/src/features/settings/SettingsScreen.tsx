@@ -3,6 +3,7 @@ import { Group } from '@/components/ui/Group';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { Screen } from '@/components/ui/Screen';
 import { PushPrompt } from '@/features/notifications/PushPrompt';
+import { LocationRow } from '@/features/check-in/LocationRow';
 import { useMe } from '@/stores/mirror';
 import { DeleteAccountRow, SignOutRow } from './LeavingRows';
 import { NotificationSwitches } from './NotificationSwitches';
@@ -19,6 +20,7 @@ export function SettingsScreen() {
           title="Home area"
           subtitle={`Within ${me.radiusKm} km of ${me.homeName ?? 'home'}`}
         />
+        <LocationRow />
       </Group>
       <PushPrompt explainBlocked />
       <NotificationSwitches me={me} />

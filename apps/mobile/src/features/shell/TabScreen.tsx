@@ -8,6 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Inline } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { colors, sizes, space } from '@/constants/tokens';
+import { NearbyBanner } from '@/features/check-in/NearbyBanner';
 import { useUnreadCount } from '@/stores/notifications';
 import { OfflineStrip } from './OfflineStrip';
 import { tabBarLift } from './tabBarLift';
@@ -38,6 +39,7 @@ export function TabScreen({ title, actions, children }: Props) {
         <Bell />
       </Inline>
       <OfflineStrip />
+      <NearbyBanner />
       <BottomClearance value={tabBarLift(insets) + sizes.tabBar}>
         <View style={styles.grow}>{children}</View>
       </BottomClearance>

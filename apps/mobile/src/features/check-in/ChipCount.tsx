@@ -1,0 +1,41 @@
+import { useEffect, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { Text } from '@/components/ui/Text';
+import { durations, type Ink } from '@/constants/tokens';
+import { plural } from '@/lib/format';
+
+const COUNT_MS = 2 * durations.slow;
+
+interface Props {
+  chips: number;
+  color: Ink;
+  /** Counts up from nothing when this turns true. */
+  counting: boolean;
+}
+
+export function ChipCount({ chips, color, counting }: Props) {
+  const moving = !useReducedMotion() && counting;
+  const [counted, setCounted] = useState(1);
+  useEffect(() => {
+    if (!moving) return;
+    const startedAt = performance.now();
+    let frame = requestAnimationFrame(function step() {
+      const left = Math.max(0, 1 - (performance.now() - startedAt) / COUNT_MS);
+      setCounted(Math.max(1, Math.round(chips * (1 - left ** 2))));
+      if (left > 0) frame = requestAnimationFrame(step);
+    });
+    return () => cancelAnimationFrame(frame);
+  }, [chips, moving]);
+  const shown = moving ? counted : chips;
+  return (
+    <Text
+      role="img"
+      aria-label={`+${plural(chips, 'chip')}`}
+      variant="hero"
+      color={color}
+      center
+    >
+      {`+${shown} ${chips === 1 ? 'chip' : 'chips'}`}
+    </Text>
+  );
+}

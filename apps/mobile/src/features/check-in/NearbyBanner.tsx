@@ -1,0 +1,124 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { colors, radii, sizes, space, tint } from '@/constants/tokens';
+import { formatClock, plural } from '@/lib/format';
+import { useCheckInFlow } from './useCheckInFlow';
+import { useNearby } from './useNearby';
+
+export function NearbyBanner() {
+  const here = useNearby();
+  const flow = useCheckInFlow();
+  const [choosing, setChoosing] = useState(false);
+  if (choosing && here.length === 0) setChoosing(false);
+  const [first] = here;
+  return (
+    <>
+      {first &&
+        (here.length === 1 ? (
+          <Banner
+            title={`You're at ${first.opportunity.title}`}
+            detail={`Earn ${plural(first.opportunity.chipValue, 'chip')}`}
+            action="Check in"
+            onPress={() => flow.checkIn(first.opportunity, first.fix)}
+          />
+        ) : (
+          <Banner
+            title={`${here.length} things are on here`}
+            detail="Pick the one you came for"
+            action="Choose"
+            onPress={() => setChoosing(true)}
+          />
+        ))}
+      <Sheet
+        open={choosing}
+        title="What did you come for?"
+        onClose={() => setChoosing(false)}
+      >
+        {here.map(({ opportunity, fix }) => (
+          <Row
+            key={opportunity.id}
+            title={opportunity.title}
+            subtitle={`${opportunity.partner.name}, ${formatClock(opportunity.startAt, opportunity.timeZone)}, ${plural(opportunity.chipValue, 'chip')}`}
+            actions={
+              <Button
+                small
+                label="Check in"
+                spokenLabel={`Check in to ${opportunity.title}`}
+                onPress={() => {
+                  setChoosing(false);
+                  return flow.checkIn(opportunity, fix);
+                }}
+              />
+            }
+          />
+        ))}
+      </Sheet>
+      {flow.overlay}
+    </>
+  );
+}
+
+interface BannerProps {
+  title: string;
+  detail: string;
+  action: string;
+  onPress: () => unknown;
+}
+
+/** The whole banner is the button. */
+function Banner({ title, detail, action, onPress }: BannerProps) {
+  return (
+    <View aria-live="polite" style={styles.slot}>
+      <Touchable
+        label={`${title}. ${detail}. ${action}`}
+        onPress={onPress}
+        style={styles.banner}
+      >
+        <Icon name="map-pin" color="amber" />
+        <View style={styles.words}>
+          <Text strong numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="small" color="secondary">
+            {detail}
+          </Text>
+        </View>
+        <View style={styles.action}>
+          <Text color="onAccent" strong center>
+            {action}
+          </Text>
+        </View>
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  slot: { paddingHorizontal: space.gutter, paddingBottom: space.sm },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    padding: space.sm,
+    paddingLeft: 14,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: tint('amber', 0.3),
+    backgroundColor: tint('amber'),
+  },
+  words: { flex: 1 },
+  action: {
+    minHeight: sizes.target,
+    maxWidth: '45%',
+    justifyContent: 'center',
+    paddingHorizontal: 14,
+    borderRadius: radii.tile,
+    backgroundColor: colors.amber,
+  },
+});
