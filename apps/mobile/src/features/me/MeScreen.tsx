@@ -9,6 +9,7 @@ import { LinkRow } from '@/components/ui/LinkRow';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Inline, Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { ChipCard } from '@/features/chips/ChipCard';
 import { TabScreen } from '@/features/shell/TabScreen';
 import { formatNumber } from '@/lib/format';
 import { useCollection, useMe } from '@/stores/mirror';
@@ -32,6 +33,7 @@ export function MeScreen() {
         <Identity me={me} />
         <StaffMenu me={me} />
         <Figures />
+        <ChipCard />
         <Group label="Your growth">
           <LinkRow
             to={links.pathways}
