@@ -1,3 +1,41 @@
+-- Writing a card out once, when it changes, is what keeps a page of fifty cheap.
+create function store_cards(ids uuid[]) returns void language sql as $$
+  insert into opportunity_cards (id, opening)
+  select card.id, left(row_to_json(card)::text, -1) from (
+    select o.id, o.title, o.description, o.tags, o.lat, o.lng, o.address, o.time_zone as "timeZone",
+      to_char(o.start_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "startAt",
+      to_char(o.end_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "endAt",
+      o.check_in_radius_m as "checkInRadiusM", o.chip_value as "chipValue", o.capacity,
+      o.service_hours::float8 as "serviceHours", o.status, o.partner_id as "partnerId", partner
+    from opportunities o
+    join (select id, name, verified, logo_url as "logoUrl" from partners) partner on partner.id = o.partner_id
+    where o.id = any(ids) and o.published_at is not null
+  ) card
+  on conflict (id) do update set opening = excluded.opening
+$$;
+--> statement-breakpoint
+create function store_changed_card() returns trigger language plpgsql as $$
+begin
+  -- Waits for a change to the partner, which could not see this one.
+  perform from partners where id = new.partner_id for share;
+  perform store_cards(array[new.id]);
+  return null;
+end $$;
+--> statement-breakpoint
+create trigger cards_follow_opportunities
+after insert or update of title, description, tags, lat, lng, address, time_zone, start_at, end_at,
+  check_in_radius_m, chip_value, capacity, service_hours, status, partner_id, published_at on opportunities
+for each row when (new.published_at is not null) execute function store_changed_card();
+--> statement-breakpoint
+create function store_partners_cards() returns trigger language plpgsql as $$
+begin
+  perform store_cards(array(select id from opportunities where partner_id = new.id));
+  return null;
+end $$;
+--> statement-breakpoint
+create trigger cards_follow_partners after update of name, verified, logo_url on partners
+for each row when (old.* is distinct from new.*) execute function store_partners_cards();
+--> statement-breakpoint
 create function copy_end_to_swipe() returns trigger language plpgsql as $$
 begin
   select end_at into new.end_at from opportunities where id = new.opportunity_id;

@@ -98,6 +98,15 @@ export const opportunities = pgTable(
   ],
 );
 
+/** The part of each vetted opportunity's JSON that is the same for every member, kept by triggers. */
+export const opportunityCards = pgTable('opportunity_cards', {
+  id: uuid()
+    .primaryKey()
+    .references(() => opportunities.id, { onDelete: 'cascade' }),
+  /** An object that still lacks its closing brace. */
+  opening: text().notNull(),
+});
+
 /** A member's latest word on an opportunity. A removed one stays, so that an older swipe cannot bring it back. */
 export const swipes = pgTable(
   'swipes',

@@ -1,3 +1,4 @@
+import type { Opportunity, Page } from '@yvo/contract';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Placeholders } from '../../database/statement';
 import { friendsSharing, personJson } from '../activity/visibility';
@@ -7,38 +8,52 @@ export interface ViewerParams {
   now: string;
 }
 
+/** An `Opportunity` as JSON text, which a route can send on without reading it. */
+export interface Card {
+  json: string;
+}
+
+export const readCard = ({ json }: Card): Opportunity => JSON.parse(json);
+
+export const pageJson = ({ items, nextCursor }: Page<Card>) =>
+  `{"items":[${items.map(({ json }) => json).join()}],"nextCursor":${JSON.stringify(nextCursor)}}`;
+
 /** The friends whose interests the viewer may see. */
 export const sharingFriends = (p: Placeholders<ViewerParams>) =>
   friendsSharing(p.userId, 'interested', p.now);
 
-/**
- * Selects `Opportunity` rows, as the viewer sees them, for the `id`s that `chosen` gives.
- * This is the one way from the table to a member, so it is where unvetted rows stop.
- */
+/** What `cards` needs of each chosen row of `opportunities o`. */
+export const CHOSEN = sql`o.id, o.start_at, o.end_at, o.interest_count`;
+
+interface Choice {
+  /** Selects `CHOSEN`, and whatever `order` and `extra` name. */
+  chosen: SQL;
+  order?: SQL;
+  extra?: SQL;
+  /** Spares a look-up for each card when `chosen` leaves out what is swiped. */
+  unswiped?: true;
+}
+
+/** Finishes stored cards with what differs for each viewer. An unvetted opportunity has no card, so it gives no row. */
 export const cards = (
   p: Placeholders<ViewerParams>,
-  { chosen, order, extra }: { chosen: SQL; order?: SQL; extra?: SQL },
+  { chosen, order, extra, unswiped }: Choice,
 ) => sql`
-  with friends as materialized (select id from ${sharingFriends(p)} friend)
-  select o.id, o.partner_id as "partnerId", o.title, o.description, to_json(o.tags) as tags,
-    o.lat, o.lng, o.address, o.time_zone as "timeZone", o.start_at as "startAt", o.end_at as "endAt",
-    o.check_in_radius_m as "checkInRadiusM", o.chip_value as "chipValue", o.capacity,
-    o.service_hours as "serviceHours", o.status, o.interest_count as "interestCount",
-    (select json_build_object('id', id, 'name', name, 'verified', verified, 'logoUrl', logo_url)
-      from partners where id = o.partner_id) as partner,
-    case when o.interest_count = 0 or not exists (select from friends) then '[]' else (
-      select coalesce(json_agg(
-        (select ${personJson('users')} from users where id = s.user_id)
-        order by s.user_id), '[]')
-      from swipes s
-      where s.opportunity_id = o.id and s.removed_at is null and s.direction = 'interest'
-        and (s.user_id in (select id from friends)) is true
-    ) end as "friendsInterested",
-    (select direction from swipes
-      where opportunity_id = o.id and user_id = ${p.userId} and removed_at is null) as "mySwipe",
-    (select true from check_ins
-      where user_id = ${p.userId} and opportunity_id = o.id and status = 'accepted') is not null as "checkedIn"
+  select stored.opening || ',"interestCount":' || chosen.interest_count
+    || ',"friendsInterested":[' || case when chosen.interest_count = 0 or chosen.end_at <= ${p.now} then '' else array_to_string(array(
+      select (select jsonb_object_agg(friend.id, ${personJson('friend')}::text) from ${sharingFriends(p)} friend) ->> user_id::text
+      from swipes where opportunity_id = chosen.id and removed_at is null and direction = 'interest' order by user_id), ',') end
+    || '],"mySwipe":' || ${
+      unswiped
+        ? 'null'
+        : sql`coalesce((select '"' || direction || '"' from swipes
+        where opportunity_id = chosen.id and user_id = ${p.userId} and removed_at is null), 'null')`
+    }
+    || ',"checkedIn":' || (chosen.start_at < (select ${p.now} + interval '1 hour') and (
+      select true from check_ins
+      where user_id = ${p.userId} and opportunity_id = chosen.id and status = 'accepted') is not null)
+    || '}' as json
     ${extra ? sql`, ${extra}` : sql``}
-  from (${chosen}) chosen join opportunities o on o.id = chosen.id
-  where o.published_at is not null
+  from (${chosen}) chosen
+  cross join lateral (select opening from opportunity_cards where id = chosen.id offset 0) stored
   ${order ? sql`order by ${order}` : sql``}`;

@@ -11,6 +11,7 @@ import {
 import type { Placeholders } from '../../database/statement';
 
 // The SQL form of `opportunityMatcher` and `rankOpportunities`, over `opportunities o`.
+// `is true` keeps a test on the start from luring the planner away from the index by place.
 
 export const tagBitsOf = (tags: readonly Tag[]) =>
   tags.reduce((bits, tag) => bits | (1 << TAGS.indexOf(tag)), 0);
@@ -45,36 +46,33 @@ export const filterParams = (filter: DiscoverFilter) => ({
 export type FilterParams = ReturnType<typeof filterParams>;
 
 export const remoteness = (p: Placeholders<AreaParams>) =>
-  haversine(
-    { lat: sql`${p.lat}::float8`, lng: sql`${p.lng}::float8` },
-    { lat: sql`o.lat`, lng: sql`o.lng` },
-  );
+  haversine(p, { lat: sql`o.lat`, lng: sql`o.lng` });
 
 export const liveInArea = (p: Placeholders<AreaParams>) => sql`
-  o.status = 'published' and o.map_cell = any(${p.cells}::int[]) and o.end_at > ${p.now}
+  o.status = 'published' and o.map_cell = any(${p.cells}) and o.end_at > ${p.now}
   and ${remoteness(p)} <= ${p.reach}`;
 
 export const inStack = (p: Placeholders<SeekerParams>) => sql`
-  o.start_at > ${p.now}
+  (o.start_at > ${p.now}) is true
   and o.id not in (
     select opportunity_id from swipes where user_id = ${p.userId} and end_at > ${p.now} and removed_at is null)
   and ${liveInArea(p)}`;
 
 export const throughFilter = (p: Placeholders<FilterParams>) => sql`
-  (${p.filterBits}::int = 0 or o.tag_bits & ${p.filterBits} <> 0)
-  and o.end_at > ${p.from} and o.start_at < ${p.to}
+  (${p.filterBits} = 0 or o.tag_bits & ${p.filterBits} <> 0)
+  and (o.end_at > ${p.from} and o.start_at < ${p.to}) is true
   and (not ${p.serviceOnly} or o.service_hours > 0)`;
 
 /** Needs `partnerNames` among the query's common tables. */
 export const hasWords = (p: Placeholders<FilterParams>) => sql`
   not exists (
-    select from unnest(${p.words}::text[]) word
+    select from unnest(${p.words}) word
     where strpos(o.search_text, word) = 0 and strpos(array_to_string(o.tags, ' '), word) = 0
       and (o.partner_id, word) not in (select id, word from named_partners))`;
 
 export const partnerNames = (p: Placeholders<FilterParams>) => sql`
   named_partners as materialized (
-    select id, word from partners, unnest(${p.words}::text[]) word
+    select id, word from partners, unnest(${p.words}) word
     where strpos(${foldedText(sql`name`)}, word) > 0)`;
 
 /** Negative, so that a whole rank ascends and a cursor is one row comparison. */

@@ -1,10 +1,15 @@
-import type { DiscoverFilter, Opportunity } from '@yvo/contract';
+import type { DiscoverFilter } from '@yvo/contract';
 import { CARDS_KEPT_OFFLINE } from '@yvo/rules';
-import { sql, type SQL } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Member } from '../../common/access';
 import type { Queries } from '../../database/database';
-import { statement, type Placeholders } from '../../database/statement';
-import { cards, sharingFriends, type ViewerParams } from './card.sql';
+import {
+  cards,
+  CHOSEN,
+  sharingFriends,
+  type Card,
+  type ViewerParams,
+} from './card.sql';
 import {
   filterParams,
   hasWords,
@@ -19,6 +24,7 @@ import {
   type FilterParams,
   type SeekerParams,
 } from './matching.sql';
+import { plannedOnce } from './planned-once';
 
 /** The most rows that each reason brings into a mirror. */
 export const KEPT = {
@@ -32,10 +38,11 @@ export const KEPT = {
   stack: CARDS_KEPT_OFFLINE + 30,
 };
 
-const ids = <Params>(build: (p: Placeholders<Params>) => SQL) =>
-  statement<Params, { id: string }>(build);
+interface Id {
+  id: string;
+}
 
-export const interests = ids<{ userId: string; since: string }>(
+export const interests = plannedOnce<{ userId: string; since: string }, Id>(
   (p) => sql`
     select opportunity_id as id from swipes
     where user_id = ${p.userId} and end_at > ${p.since} and removed_at is null and direction = 'interest'
@@ -43,47 +50,47 @@ export const interests = ids<{ userId: string; since: string }>(
 );
 
 // Undo needs the latest swipes whichever way they went, and the list can reverse a pass.
-export const latestSwipes = ids<ViewerParams>(
+export const latestSwipes = plannedOnce<ViewerParams, Id>(
   (p) => sql`
     select opportunity_id as id from swipes
     where user_id = ${p.userId} and end_at > ${p.now} and removed_at is null
     order by created_at desc, opportunity_id limit ${KEPT.swipes}`,
 );
 
-export const startingBy = ids<AreaParams & { by: string }>(
+export const startingBy = plannedOnce<AreaParams & { by: string }, Id>(
   (p) => sql`
-    select o.id from opportunities o where o.start_at <= ${p.by} and ${liveInArea(p)}
+    select o.id from opportunities o where (o.start_at <= ${p.by}) is true and ${liveInArea(p)}
     order by ${remoteness(p)}, o.id limit ${KEPT.onSoon}`,
 );
 
-export const friendsInterests = ids<ViewerParams>(
+export const friendsInterests = plannedOnce<ViewerParams, Id>(
   (p) => sql`
     select s.opportunity_id as id from ${sharingFriends(p)} friend
     join swipes s on s.user_id = friend.id and s.end_at > ${p.now} and s.removed_at is null and s.direction = 'interest'
     group by 1 order by max(s.created_at) desc, 1 limit ${KEPT.friends}`,
 );
 
-const stack = ids<SeekerParams & FilterParams>(
+const stack = plannedOnce<SeekerParams & FilterParams, Id>(
   (p) => sql`
     select o.id from opportunities o where ${throughFilter(p)} and ${inStack(p)}
     order by ${tagRank(p)}, o.start_at, o.id limit ${KEPT.stack}`,
 );
 
-const found = ids<SeekerParams & FilterParams>(
+const found = plannedOnce<SeekerParams & FilterParams, Id>(
   (p) => sql`
     with ${partnerNames(p)}
     select o.id from opportunities o where ${throughFilter(p)} and ${liveInArea(p)} and ${hasWords(p)}
     order by ${tagRank(p)}, o.start_at, o.id limit ${KEPT.found}`,
 );
 
-export const selectByIds = statement<
-  ViewerParams & { ids: string[] },
-  Opportunity
->((p) =>
-  cards(p, {
-    chosen: sql`select * from unnest(${p.ids}::uuid[]) with ordinality as wanted (id, place)`,
-    order: sql`chosen.place`,
-  }),
+export const selectByIds = plannedOnce<ViewerParams & { ids: string[] }, Card>(
+  (p) =>
+    cards(p, {
+      chosen: sql`
+      select ${CHOSEN}, place from unnest(${p.ids}) with ordinality as wanted (id, place)
+      join opportunities o using (id)`,
+      order: sql`chosen.place`,
+    }),
 );
 
 /** The best cards through a filter. A search also finds what is swiped or under way, as the list shows those. */

@@ -1,10 +1,13 @@
-import { Controller, Get, Query } from '@nestjs/common';
-import type { Opportunity, Page } from '@yvo/contract';
+import { Controller, Get, Header, Query } from '@nestjs/common';
 import { Access, Caller, type Member } from '../../common/access';
 import { IdParam } from '../../common/dto';
 import { PageDto } from '../../common/paging';
+import { pageJson } from './card.sql';
 import { CalendarDto } from './dto/calendar.dto';
 import { OpportunitiesService } from './opportunities.service';
+
+/** Cards leave the database as JSON already. */
+const JsonText = () => Header('Content-Type', 'application/json');
 
 @Controller()
 @Access('member')
@@ -12,25 +15,24 @@ export class OpportunitiesController {
   constructor(private readonly opportunities: OpportunitiesService) {}
 
   @Get('discover')
-  discover(
-    @Caller() member: Member,
-    @Query() page: PageDto,
-  ): Promise<Page<Opportunity>> {
-    return this.opportunities.discover(member, page);
+  @JsonText()
+  async discover(@Caller() member: Member, @Query() page: PageDto) {
+    return pageJson(await this.opportunities.discover(member, page));
   }
 
   @Get('opportunities/:id')
-  read(@Caller() member: Member, @IdParam() id: string): Promise<Opportunity> {
-    return this.opportunities.read(member, id);
+  @JsonText()
+  async read(@Caller() member: Member, @IdParam() id: string) {
+    return (await this.opportunities.read(member, id)).json;
   }
 
   @Get('calendar')
-  calendar(
-    @Caller() member: Member,
-    @Query() page: CalendarDto,
-  ): Promise<Page<Opportunity>> {
-    return page.when === 'past'
-      ? this.opportunities.attended(member, page)
-      : this.opportunities.planned(member, page);
+  @JsonText()
+  async calendar(@Caller() member: Member, @Query() page: CalendarDto) {
+    return pageJson(
+      await (page.when === 'past'
+        ? this.opportunities.attended(member, page)
+        : this.opportunities.planned(member, page)),
+    );
   }
 }

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { TAGS, type Opportunity, type Page } from '@yvo/contract';
+import { TAGS, type Page } from '@yvo/contract';
 import { idField, instantField, matchingTags, numberField } from '@yvo/rules';
 import { sql } from 'drizzle-orm';
 import type { Member } from '../../common/access';
@@ -12,40 +12,49 @@ import {
   type PageDto,
 } from '../../common/paging';
 import { Database } from '../../database/database';
-import { statement } from '../../database/statement';
 import { readAttended, selectPlanned } from './calendar.sql';
-import { cards, type ViewerParams } from './card.sql';
+import {
+  cards,
+  CHOSEN,
+  readCard,
+  type Card,
+  type ViewerParams,
+} from './card.sql';
 import {
   inStack,
   seekerParams,
   tagRank,
   type SeekerParams,
 } from './matching.sql';
+import { plannedOnce } from './planned-once';
 
 const matchesField = numberField({ min: 0, max: TAGS.length, whole: true });
 
-const selectStack = statement<
+const selectStack = plannedOnce<
   SeekerParams & {
     cursorRank: number | null;
     cursorAt: string | null;
     cursorId: string | null;
     limit: number;
   },
-  Opportunity
+  Card
 >((p) =>
   cards(p, {
     chosen: sql`
-      select o.id, ${tagRank(p)} as rank from opportunities o
+      select ${CHOSEN}, ${tagRank(p)} as rank from opportunities o
       where ${inStack(p)}
-        and (${p.cursorRank}::int is null
+        and (${p.cursorRank} is null
           or (${tagRank(p)}, o.start_at, o.id) > (${p.cursorRank}, ${p.cursorAt}, ${p.cursorId}))
       order by rank, o.start_at, o.id limit ${p.limit} + 1`,
-    order: sql`chosen.rank, o.start_at, o.id`,
+    order: sql`chosen.rank, chosen.start_at, chosen.id`,
+    unswiped: true,
   }),
 );
 
-const selectOne = statement<ViewerParams & { id: string }, Opportunity>((p) =>
-  cards(p, { chosen: sql`select ${p.id}::uuid as id` }),
+const selectOne = plannedOnce<ViewerParams & { id: string }, Card>((p) =>
+  cards(p, {
+    chosen: sql`select ${CHOSEN} from opportunities o where id = ${p.id}`,
+  }),
 );
 
 @Injectable()
@@ -58,7 +67,7 @@ export class OpportunitiesService {
   async discover(
     member: Member,
     { cursor, limit }: PageDto,
-  ): Promise<Page<Opportunity>> {
+  ): Promise<Page<Card>> {
     const [matches, cursorAt = null, cursorId = null] =
       readCursor(cursor, matchesField, instantField, idField) ?? [];
     const rows = await this.db.all(selectStack, {
@@ -68,14 +77,13 @@ export class OpportunitiesService {
       cursorId,
       limit,
     });
-    return toPage(rows, limit, (last) => [
-      matchingTags(last, member),
-      last.startAt,
-      last.id,
-    ]);
+    return toPage(rows, limit, (card) => {
+      const last = readCard(card);
+      return [matchingTags(last, member), last.startAt, last.id];
+    });
   }
 
-  async read(member: Member, id: string): Promise<Opportunity> {
+  async read(member: Member, id: string): Promise<Card> {
     const row = await this.db.first(selectOne, { ...this.viewer(member), id });
     if (!row) throw notFound('opportunity');
     return row;
@@ -85,16 +93,19 @@ export class OpportunitiesService {
   async planned(
     member: Member,
     { cursor, limit }: PageDto,
-  ): Promise<Page<Opportunity>> {
+  ): Promise<Page<Card>> {
     const rows = await this.db.all(selectPlanned, {
       ...this.viewer(member),
       ...readTimeCursor(cursor, 'oldest'),
       limit,
     });
-    return toPage(rows, limit, ({ startAt, id }) => [startAt, id]);
+    return toPage(rows, limit, (card) => {
+      const { startAt, id } = readCard(card);
+      return [startAt, id];
+    });
   }
 
-  attended(member: Member, page: PageDto): Promise<Page<Opportunity>> {
+  attended(member: Member, page: PageDto): Promise<Page<Card>> {
     return readAttended(this.db, this.viewer(member), page);
   }
 

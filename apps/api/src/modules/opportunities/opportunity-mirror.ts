@@ -17,6 +17,7 @@ import { Clock } from '../../common/clock';
 import type { Queries } from '../../database/database';
 import { PullService } from '../pull/pull.service';
 import { readAttended } from './calendar.sql';
+import { readCard } from './card.sql';
 import { areaParams } from './matching.sql';
 import {
   findMatching,
@@ -59,7 +60,10 @@ export class OpportunityMirror implements OnModuleInit {
       limit: KEPT.attended,
     });
     return {
-      items: [...attended.items.filter(({ id }) => !wanted.has(id)), ...rows],
+      items: [
+        ...attended.items.filter(({ id }) => !wanted.has(id)),
+        ...rows,
+      ].map(readCard),
       nextCursor: attended.nextCursor,
     };
   }

@@ -14,6 +14,7 @@ import { Clock } from '../../common/clock';
 import { Database, type Tx } from '../../database/database';
 import { statement } from '../../database/statement';
 import { ActivityAnnouncer } from '../activity/activity-announcer';
+import { befriendedBy } from '../activity/visibility';
 import { LiveUpdates } from '../realtime/live-updates';
 import { SyncService, type SyncAnswer } from '../sync/sync.service';
 
@@ -24,6 +25,8 @@ interface Outcome {
   standing: SwipeDirection | null;
   changed: boolean;
   sourceId: string | null;
+  /** With a `sourceId`: the ids, between commas, of everyone who might be told. */
+  friends: string | null;
 }
 
 // Device clocks can differ by five minutes, so only a swipe older than that counts as overtaken.
@@ -39,7 +42,9 @@ const applyRun = statement<
   Outcome
 >(
   (p) => sql`
-    select first_answer as answer, total, standing, changed, event_source as "sourceId"
+    select first_answer as answer, total, standing, changed, event_source as "sourceId",
+      case when event_source is not null then
+        (select string_agg(id::text, ',') from ${befriendedBy(sql`(select ${p.userId}::uuid)`)} friend) end as friends
     from apply_swipes(${p.userId}, ${p.ids}, ${p.targets}, ${p.directions}, ${p.times}, ${p.now}, interval '5 minutes')`,
 );
 
@@ -105,9 +110,12 @@ export class SwipesService implements OnModuleInit {
       await this.db.announce(() =>
         this.live.send(userId, 'swiped', { states: [...states.values()] }),
       );
-    await this.announcer.announce(
-      outcomes.flatMap(({ sourceId }) => sourceId ?? []),
-    );
+    // Working out who may see an event costs more than the swipe, so it is skipped while no friend is connected.
+    const friends = outcomes.find((outcome) => outcome.friends)?.friends;
+    if (friends && this.live.mayReach(friends.split(',')))
+      await this.announcer.announce(
+        outcomes.flatMap(({ sourceId }) => sourceId ?? []),
+      );
     return results;
   }
 
