@@ -32,7 +32,7 @@
         scrollbar-width: thin;
         scrollbar-color: #ffffff1a transparent;
       }
-      :focus-visible {
+      :focus-visible:not(input, textarea) {
         outline: 2px solid #f5f2ec;
         outline-offset: -2px;
       }

@@ -30,7 +30,7 @@ export function HomeAreaFields({ form }: ProfilePartProps) {
         <Row
           icon="map-pin"
           title={homeName ?? 'Your saved area'}
-          subtitle="Nobody else sees this"
+          subtitle="Only you see this"
           actions={
             <Button
               label="Change"

@@ -30,7 +30,7 @@ export function InterestTiles({ form }: ProfilePartProps) {
               },
             ]}
           >
-            <IconTile icon={on ? 'check' : icon} accent={accent} size={32} />
+            <IconTile icon={on ? 'check' : icon} accent={accent} size={30} />
             <Text strong>{label}</Text>
           </Touchable>
         );
@@ -44,13 +44,13 @@ const styles = StyleSheet.create({
   // Two to a line, and one when large text needs the room.
   tile: {
     flexGrow: 1,
-    minWidth: '48%',
+    minWidth: '48.5%',
     minHeight: 60,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    paddingLeft: 10,
-    paddingRight: space.xs,
+    paddingLeft: space.sm,
+    paddingRight: 2,
     borderRadius: radii.control,
     borderWidth: 1,
     borderColor: colors.line,

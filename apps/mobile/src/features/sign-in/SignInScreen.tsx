@@ -49,7 +49,7 @@ export function SignInScreen() {
     >
       <WelcomeArt />
       <Question
-        title="Show up. Earn chips."
+        title={'Show up. Earn\u00a0chips.'}
         why="Find mentors, volunteering and things to do near you, and get real rewards for going."
       />
       {expired && (
