@@ -1,6 +1,6 @@
 import { execFile, execFileSync } from 'node:child_process';
-import { existsSync, readdirSync, realpathSync } from 'node:fs';
-import { chown, mkdtemp, rm } from 'node:fs/promises';
+import { existsSync, readdirSync, realpathSync, rmSync } from 'node:fs';
+import { chown, mkdtemp } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
@@ -58,6 +58,10 @@ export async function startPostgres(
   if (!programs)
     throw new Error('PostgreSQL is not installed: initdb was not found.');
   const folder = await mkdtemp(join(tmpdir(), 'yvo-postgres-'));
+  const removeFolder = () =>
+    rmSync(folder, { recursive: true, force: true, maxRetries: 5 });
+  // The benchmark's copy is gigabytes, so an interrupted run must not leave it behind.
+  process.once('exit', removeFolder);
   const port = options.port ?? (await freePort());
   const user = unprivilegedUser();
   const spawnOptions = {
@@ -105,7 +109,8 @@ export async function startPostgres(
     folder,
     async close() {
       await server.stop('SIGQUIT');
-      await rm(folder, { recursive: true, force: true });
+      process.off('exit', removeFolder);
+      removeFolder();
     },
   });
 }
