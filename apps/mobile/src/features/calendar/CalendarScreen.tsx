@@ -10,6 +10,7 @@ import { SkeletonRows } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { toast } from '@/components/ui/toast';
 import { space } from '@/constants/tokens';
+import { useCheckedInIds } from '@/features/check-in/usePendingCheckIns';
 import { PushPrompt } from '@/features/notifications/PushPrompt';
 import {
   OpportunityList,
@@ -51,7 +52,7 @@ function useCalendar(now: number) {
   const heldIds = new Set(held.map(({ id }) => id));
   const older = rows.filter((row) => row.checkedIn && !heldIds.has(row.id));
   return {
-    ...selectCalendar([...held, ...older], now),
+    ...selectCalendar([...held, ...older], now, useCheckedInIds()),
     paging,
   };
 }

@@ -13,6 +13,7 @@ import { Inline, Stack } from '@/components/ui/Stack';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { tagStyles } from '@/constants/tags';
+import { useLocate } from '@/features/check-in/useLocate';
 import { plural } from '@/lib/format';
 import { useNow } from '@/stores/clock';
 import { useMe } from '@/stores/mirror';
@@ -42,14 +43,16 @@ interface Props {
 }
 
 export function FilterSheet({ open, ...props }: Props & { open: boolean }) {
+  const { locate, sheet } = useLocate();
   async function setNearMe(on: boolean) {
-    await changeFilters({ nearMe: on });
+    await changeFilters({ nearMe: on && (await locate()) !== null });
   }
   return (
     <>
       <Sheet open={open} title="Filters" hideTitle onClose={props.onClose}>
         <Choices {...props} onNearMe={setNearMe} />
       </Sheet>
+      {sheet}
     </>
   );
 }

@@ -3,6 +3,7 @@ import { MINUTE_MS } from '@yvo/rules';
 import { startOfDay } from 'date-fns/startOfDay';
 import { useSyncExternalStore } from 'react';
 import { toast } from '@/components/ui/toast';
+import { useRoughPosition } from '@/device/location';
 import { failureMessage } from '@/lib/failure';
 import { now } from '@/stores/clock';
 import { readSaved, save, useSaved } from '@/stores/saved';
@@ -17,7 +18,7 @@ const readToday = () => startOfDay(now()).getTime();
 
 export function useFilter(): DiscoverFilter {
   const today = useSyncExternalStore(everyMinute, readToday);
-  return toDiscoverFilter(useSaved(FILTERS), today, null);
+  return toDiscoverFilter(useSaved(FILTERS), today, useRoughPosition());
 }
 
 export const changeFilters = (change: Partial<Filters>) =>

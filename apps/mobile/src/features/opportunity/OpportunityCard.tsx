@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { leadTagStyle } from '@/constants/tags';
 import { sizes, space, type Accent } from '@/constants/tokens';
+import { useCheckedInIds } from '@/features/check-in/usePendingCheckIns';
 import { formatVenueTime } from '@/lib/format';
 import { useNow } from '@/stores/clock';
 import { InterestLine } from './InterestLine';
@@ -45,7 +46,7 @@ export function OpportunityCard({ opportunity, onRemoved }: Props) {
   const now = useNow(MINUTE_MS);
   const distance = useDistance(opportunity);
   const phase = phaseOf(opportunity, now);
-  const status = statusOf(opportunity, phase, false);
+  const status = statusOf(opportunity, phase, useCheckedInIds().has(id));
   const interested = mySwipe === 'interest';
   const open = takesInterest(phase);
   const hasHeart = !opportunity.checkedIn && (open || interested);

@@ -18,6 +18,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Inline, Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { radii } from '@/constants/tokens';
+import { CheckInButton } from '@/features/check-in/CheckInButton';
 import { ReportForm } from '@/features/report/ReportForm';
 import { formatDate, formatVenueTime, plural } from '@/lib/format';
 import { useNow } from '@/stores/clock';
@@ -46,6 +47,9 @@ export function OpportunityDetail({ opportunity }: Props) {
     <Screen
       title="Opportunity"
       onRefresh={() => refresh('opportunities')}
+      footer={
+        phase !== 'cancelled' && <CheckInButton opportunity={opportunity} />
+      }
     >
       {phase === 'cancelled' && (
         <Notice
