@@ -98,13 +98,16 @@ export function useCardMotion(card: DealtCard, { dealer, size, pull }: Table) {
       if (Math.abs(x.get()) < DRAG_STARTS_AT)
         grab.set({ x: touch.x - width / 2, y: touch.y - height / 2 });
     })
+    // A thrown card stays touchable until React hears of the throw, and must not be caught meanwhile.
     .onStart(() => {
+      if (motion.get() === 'thrown') return;
       cancelAnimation(x);
       cancelAnimation(y);
       motion.set('handled');
       dragged.set(true);
     })
     .onChange(({ changeX, changeY }) => {
+      if (motion.get() === 'thrown') return;
       const before = x.get();
       const after = before + changeX;
       x.set(after);
@@ -113,6 +116,7 @@ export function useCardMotion(card: DealtCard, { dealer, size, pull }: Table) {
         scheduleOnRN(buzz);
     })
     .onEnd(({ velocityX, velocityY }, completed) => {
+      if (motion.get() === 'thrown') return;
       const drag = { translationX: x.get(), velocityX, velocityY };
       const verdict = completed ? verdictOn(drag, width) : null;
       if (verdict) {
@@ -152,7 +156,7 @@ export function useCardMotion(card: DealtCard, { dealer, size, pull }: Table) {
 
   useLayoutEffect(() => {
     if (leaving && motion.get() === 'thrown') return;
-    if (!leaving && x.get() === 0) return;
+    if (!leaving && (x.get() === 0 || motion.get() === 'handled')) return;
     motion.set('placed');
     if (leaving) {
       x.set(flyTo(sideOf(leaving) * away, FROM_REST, landed, id));

@@ -10,6 +10,7 @@ import {
 import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
+import { partners } from '../../../database/schema/accounts';
 import { checkIns } from '../../../database/schema/check-ins';
 import { opportunities } from '../../../database/schema/opportunities';
 import { startTestApi } from '../../../testing/test-api';
@@ -187,6 +188,48 @@ describe('one opportunity', () => {
       mySwipe: 'interest',
       checkedIn: false,
     });
+  });
+
+  test('follows every edit to itself and its partner, and keeps typed text as text', async () => {
+    const make = newTown();
+    const member = await make.member();
+    const { id, partnerId } = await make.opportunity();
+    const read = async () =>
+      (await api.as(member).get(`/opportunities/${id}`).expect(200)).body;
+    const edits = {
+      title: 'Say "hi" \\ {} 🎨',
+      description: 'One\nTwo\t","interestCount":9}',
+      tags: ['arts'],
+      lat: -1e-7,
+      lng: 12.345678901,
+      address: 'Elsewhere',
+      timeZone: 'Asia/Tokyo',
+      startAt: '2020-01-01T00:00:00.123Z',
+      endAt: '2090-01-01T00:00:00.000Z',
+      checkInRadiusM: 60,
+      chipValue: 7,
+      capacity: 4,
+      serviceHours: 0.25,
+      status: 'cancelled',
+    };
+    for (const [key, value] of Object.entries(edits)) {
+      await api.db.orm
+        .update(opportunities)
+        .set({ [key]: value })
+        .where(eq(opportunities.id, id));
+      expect(await read()).toMatchObject({ [key]: value, interestCount: 0 });
+    }
+    for (const edit of [
+      { name: 'Renamed' },
+      { verified: false },
+      { logoUrl: '/logo' },
+    ]) {
+      await api.db.orm
+        .update(partners)
+        .set(edit)
+        .where(eq(partners.id, partnerId));
+      expect((await read()).partner).toMatchObject(edit);
+    }
   });
 
   test('that was never approved reaches no member, even by its id', async () => {
