@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, expect, it } from '@jest/globals';
-import { API_PREFIX } from '@yvo/contract';
+import { API_PREFIX, type FeedEvent, type Page } from '@yvo/contract';
 import { runYvo, type ServerProcess } from '@yvo/testbed';
 import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
@@ -49,6 +49,22 @@ const byMember = () =>
     own: actors.filter((actor) => actor.member === member),
   }));
 
+async function feedOf({ token }: { token: string }, length: number) {
+  const events: unknown[] = [];
+  for (let cursor; cursor !== null && events.length < length;) {
+    const { body }: { body: Page<FeedEvent> } = await request(
+      anyServer() + API_PREFIX,
+    )
+      .get('/feed')
+      .query({ cursor, limit: 100 })
+      .auth(token, { type: 'bearer' })
+      .expect(200);
+    events.push(...body.items);
+    cursor = body.nextCursor;
+  }
+  return events.slice(0, length);
+}
+
 async function letThemPlay() {
   const goal = confirmed() + 2 * DEVICES;
   await until(() => confirmed() >= goal, PATIENCE_MS);
@@ -97,7 +113,7 @@ beforeAll(async () => {
       actor.play(PACE_MS, dice(`${SEED}/network/${n}`), over.signal),
     ),
   ]);
-  for (const actor of actors) await until(() => actor.finishRedeeming());
+  for (const actor of actors) await until(() => actor.settle());
 }, PATIENCE_MS);
 
 afterAll(async () => {
@@ -147,6 +163,10 @@ it('answered every confirmed item, and paid and charged for each action exactly 
       .select()
       .from(chipLedger)
       .where(eq(chipLedger.userId, member.id));
+    const refused = ledger.filter(({ refId }) =>
+      own.some(({ notBought }) => notBought.has(refId)),
+    );
+    expect(refused).toEqual([]);
     const expected = [
       `checkin ${STARTING_CHIPS}`,
       ...[
@@ -174,7 +194,13 @@ it(
         // A scheduled job may add a notification between the two looks.
         await until(async () => {
           await Promise.all([phone.sync(), fresh.sync()]);
-          expect(mirrorOf(phone)).toEqual(mirrorOf(fresh));
+          // A new device starts with one page of the feed, and an older one has gathered more.
+          const length = Math.max(
+            phone.rows('feed').length,
+            fresh.rows('feed').length,
+          );
+          const feed = await feedOf(member, length);
+          expect(mirrorOf(phone)).toEqual({ ...mirrorOf(fresh), feed });
         }, 10_000);
         phone.goOffline();
         await phone.flush();

@@ -1,4 +1,9 @@
-import type { RedeemRequest, Redemption, SwipeDirection } from '@yvo/contract';
+import type {
+  RedeemRequest,
+  Redemption,
+  Settlement,
+  SwipeDirection,
+} from '@yvo/contract';
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { ApiFailure } from '@/api/failure';
@@ -31,6 +36,8 @@ export class Actor {
   readonly ticked = new Set<string>();
   readonly read = new Set<string>();
   readonly redeemed = new Map<string, Redemption>();
+  /** Redemptions that the member was told did not happen. */
+  readonly notBought = new Set<string>();
   readonly mishaps = { kills: 0, faultyRequests: 0 };
 
   constructor(
@@ -64,19 +71,22 @@ export class Actor {
     phone.goOnline();
   }
 
-  /** Asks again, under the same id, about a redemption whose answer was lost. False while it is still unknown. */
-  async finishRedeeming(): Promise<boolean> {
+  /** Asks what became of a redemption whose answer was lost, as the shop does. False while it is still unknown. */
+  async settle(): Promise<boolean> {
     const { api, stores } = this.phone.device;
     const request = stores.saved.read(IN_FLIGHT);
     if (!request) return true;
-    try {
-      const { data } = await api.post<Redemption>('/redemptions', request);
-      this.redeemed.set(data.id, data);
-    } catch (error) {
-      if (!(error instanceof ApiFailure) || error.status !== 409) return false;
-    }
-    await stores.saved.save(IN_FLIGHT, null);
-    return true;
+    const reply = await api
+      .post<Settlement>(`/redemptions/${request.id}/settle`)
+      .catch(() => undefined);
+    if (reply) await this.conclude(request.id, reply.data.redemption);
+    return reply !== undefined;
+  }
+
+  private async conclude(id: string, redemption: Redemption | null) {
+    if (redemption) this.redeemed.set(id, redemption);
+    else this.notBought.add(id);
+    await this.phone.device.stores.saved.save(IN_FLIGHT, null);
   }
 
   private async restart(): Promise<void> {
@@ -139,12 +149,17 @@ export class Actor {
   }
 
   private async redeem(): Promise<undefined> {
-    const { saved } = this.phone.device.stores;
+    const { api, stores } = this.phone.device;
     const { id: rewardId, cost } = this.dice.pick(this.town.rewards);
-    await saved.save(
-      IN_FLIGHT,
-      saved.read(IN_FLIGHT) ?? { id: randomUUID(), rewardId, cost },
+    if (!(await this.settle())) return;
+    const request = { id: randomUUID(), rewardId, cost };
+    await stores.saved.save(IN_FLIGHT, request);
+    await api.post<Redemption>('/redemptions', request).then(
+      ({ data }) => this.conclude(request.id, data),
+      (error: unknown) =>
+        error instanceof ApiFailure && error.kind === 'refused'
+          ? this.conclude(request.id, null)
+          : this.settle(),
     );
-    await this.finishRedeeming();
   }
 }
