@@ -49,6 +49,8 @@ export interface QueueItemOf<Kind extends VettedKind> {
   approved: VettedContent[Kind] | null;
   /** A reward's stock. */
   stock: number | null;
+  /** An opportunity's interest so far. */
+  interestCount: number | null;
   submittedAt: IsoTime;
 }
 

@@ -1,6 +1,7 @@
 import {
   TAGS,
   TASK_KINDS,
+  type CodeRequest,
   type MilestoneInput,
   type OpportunityInput,
   type PartnerContent,
@@ -8,6 +9,8 @@ import {
   type Reasoned,
   type RewardInput,
   type TaskInput,
+  type VettedContent,
+  type VettedKind,
 } from '@yvo/contract';
 import {
   choiceField,
@@ -37,6 +40,9 @@ export const MAX_TASKS = 10;
 export const MAX_BONUS = 100;
 export const MAX_BONUS_WITHOUT_CHECK_IN = 10;
 const LONGEST_OPPORTUNITY_DAYS = 14;
+
+export const titleOf = (content: VettedContent[VettedKind]) =>
+  'title' in content ? content.title : content.name;
 
 function refined<Value>(
   field: Field<Value>,
@@ -159,6 +165,11 @@ export const pathwayFields: Fields<PathwayInput> = {
 export const organisationFields: Fields<PartnerContent> = {
   name: titleField,
   logoUrl: imageUrlField,
+};
+
+/** The server then reads it as an email or a phone number. */
+export const contactFields: Fields<CodeRequest> = {
+  contact: textField({ max: 254 }),
 };
 
 export const reasonFields: Fields<Reasoned> = {

@@ -17,7 +17,10 @@ const selectPage = statement<
     select s.kind, s.subject_id as id, s.version, s.content, s.approved, s.submitted_at as "submittedAt",
       (select json_build_object('id', p.id, 'name', p.name, 'verified', p.verified, 'logoUrl', p.logo_url)
         from partners p where p.id = s.partner_id) as partner,
-      case when s.kind = 'reward' then (select r.stock from rewards r where r.id = s.subject_id) end as stock
+      case when s.kind = 'reward' then (select r.stock from rewards r where r.id = s.subject_id) end as stock,
+      case s.kind when 'opportunity' then
+        case when s.approved is null then 0 else (select o.interest_count from opportunities o where o.id = s.subject_id) end
+      end as "interestCount"
     from submissions s
     where ${isQueued(p.now)} and (s.submitted_at, s.subject_id) > (${p.cursorAt}, ${p.cursorId})
     order by s.submitted_at, s.subject_id limit ${p.rows}`,

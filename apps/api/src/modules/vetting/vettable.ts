@@ -37,9 +37,6 @@ export interface Vettable<Kind extends VettedKind> {
   lapsesAt?(subject: Subject<Kind>, content: VettedContent[Kind]): string;
 }
 
-export const titleOf = (content: VettedContent[VettedKind]) =>
-  'title' in content ? content.title : content.name;
-
 /** Selects the `change` of an `Owned` record. */
 export const changeOf = <Kind extends VettedKind>(
   id: AnyPgColumn,

@@ -1,6 +1,6 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import type { Approval, Owned, Rejection, VettedKind } from '@yvo/contract';
-import { MINUTE_MS } from '@yvo/rules';
+import { MINUTE_MS, titleOf } from '@yvo/rules';
 import { and, eq, lte } from 'drizzle-orm';
 import { conflict, notFound } from '../../common/api-error';
 import { Clock } from '../../common/clock';
@@ -11,7 +11,7 @@ import { Jobs } from '../jobs/jobs';
 import { Notifier } from '../notifications/notifier';
 import { notifyStaff } from './notify-staff';
 import { findWaiting, requireVerified, withdraw } from './submissions.service';
-import { titleOf, type Subject, type Vettable } from './vettable';
+import type { Subject, Vettable } from './vettable';
 
 type Outcome =
   | { action: 'approved'; actorId: string; reason?: undefined }
