@@ -7,15 +7,19 @@ export async function signIn(page: Page, contact: string): Promise<void> {
   await page.getByRole('textbox', { name: 'Six-digit code' }).fill('123456');
 }
 
-/** Answers every step of profile setup as a 15-year-old in Chicago who likes the outdoors. */
-export async function completeSetup(page: Page, name: string): Promise<void> {
+/** Answers every step of profile setup as someone in Chicago who likes the outdoors. */
+export async function completeSetup(
+  page: Page,
+  name: string,
+  age = 15,
+): Promise<void> {
   const next = page.getByRole('button', { name: 'Next' });
   await page.getByRole('textbox', { name: 'Name' }).fill(name);
   await next.click();
   await page.getByRole('textbox', { name: 'Handle' }).press('Enter');
   await page
     .getByRole('textbox', { name: 'Birth year' })
-    .fill(String(new Date().getUTCFullYear() - 16));
+    .fill(String(new Date().getUTCFullYear() - age - 1));
   await next.click();
   await page.getByRole('textbox', { name: 'Town or city' }).fill('chicago');
   await page.getByText('Place names from GeoNames').waitFor();

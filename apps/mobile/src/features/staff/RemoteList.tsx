@@ -1,7 +1,7 @@
-import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import type { ComponentProps, ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState, ErrorState } from '@/components/ui/EmptyState';
-import { List } from '@/components/ui/List';
+import { List, type ListRef } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { Stack } from '@/components/ui/Stack';
@@ -15,6 +15,7 @@ interface Props<Item> {
   empty: ComponentProps<typeof EmptyState>;
   /** Room between rows, for cards. */
   spaced?: boolean;
+  ref?: Ref<ListRef<Item>>;
   children: (item: Item) => ReactElement;
 }
 
@@ -24,6 +25,7 @@ export function RemoteList<Item extends { id: string | number }>({
   header,
   empty,
   spaced,
+  ref,
   children,
 }: Props<Item>) {
   const { items, error, reload } = pages;
@@ -35,6 +37,7 @@ export function RemoteList<Item extends { id: string | number }>({
   );
   return (
     <List
+      ref={ref}
       data={items}
       keyExtractor={({ id }) => String(id)}
       // The key stops a recycled row from carrying one record's state over to another.

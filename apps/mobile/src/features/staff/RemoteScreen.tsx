@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { ErrorState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { useOnReturn } from '@/lib/useOnReturn';
+import { onLive } from '@/sync/live';
 
 interface Remote<Data> {
   data: Data | undefined;
@@ -45,6 +46,9 @@ export function RemoteScreen<Data>({
 }: Props<Data>) {
   const { data, error, reload } = remote;
   useOnReturn(reload);
+  // A moderator's decision arrives as a notification.
+  const onNotified = useEffectEvent(reload);
+  useEffect(() => onLive('notification', () => void onNotified()), []);
   if (data === undefined)
     return <LoadingScreen title={title} remote={remote} />;
   return (

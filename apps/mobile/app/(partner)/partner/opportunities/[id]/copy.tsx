@@ -1,0 +1,1 @@
+export { CopyOpportunityScreen as default } from '@/features/partner/opportunities/OpportunityForm';

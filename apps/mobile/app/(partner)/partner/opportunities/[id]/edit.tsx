@@ -1,0 +1,1 @@
+export { EditOpportunityScreen as default } from '@/features/partner/opportunities/OpportunityForm';

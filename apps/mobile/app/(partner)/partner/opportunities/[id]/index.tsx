@@ -1,0 +1,1 @@
+export { OwnOpportunityScreen as default } from '@/features/partner/opportunities/OwnOpportunityScreen';

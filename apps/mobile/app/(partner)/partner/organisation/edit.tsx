@@ -1,0 +1,1 @@
+export { EditOrganisationScreen as default } from '@/features/partner/OrganisationScreens';

@@ -1,0 +1,1 @@
+export { EditPathwayScreen as default } from '@/features/partner/pathways/PathwayForm';

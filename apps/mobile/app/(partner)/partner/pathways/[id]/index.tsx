@@ -1,0 +1,1 @@
+export { OwnPathwayScreen as default } from '@/features/partner/pathways/PathwayScreens';

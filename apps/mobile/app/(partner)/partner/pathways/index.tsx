@@ -1,0 +1,1 @@
+export { OwnPathwaysScreen as default } from '@/features/partner/pathways/PathwayScreens';

@@ -1,0 +1,1 @@
+export { EditRewardScreen as default } from '@/features/partner/rewards/RewardForm';

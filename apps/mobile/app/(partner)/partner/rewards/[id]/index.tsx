@@ -1,0 +1,1 @@
+export { OwnRewardScreen as default } from '@/features/partner/rewards/OwnRewardScreen';

@@ -1,0 +1,1 @@
+export { RedemptionsScreen as default } from '@/features/partner/rewards/RedemptionsScreen';

@@ -1,0 +1,1 @@
+export { NewRewardScreen as default } from '@/features/partner/rewards/RewardForm';
