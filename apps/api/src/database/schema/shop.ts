@@ -85,7 +85,7 @@ export const redemptions = pgTable(
   ],
 );
 
-/** Ids that a device gave up on. A request that was delayed on its way must not buy after the member was told that it had not. */
+/** Ids that were refused or given up on. A request that was delayed or repeated must not buy after the member was told that it had not. */
 export const abandonedRedemptions = pgTable(
   'abandoned_redemptions',
   {

@@ -93,18 +93,21 @@ export class RedeemService implements OnModuleInit {
       );
     }
     if (!reward) throw notFound('reward');
-    if (abandoned)
-      throw conflict(
-        'abandoned',
-        'That try was called off. No chips were spent.',
-      );
     const refusal = redeemRefusal(reward, balance, cost);
-    if (refusal)
-      throw conflict(refusal.code, refusal.message, {
-        shortfall: refusal.shortfall,
-      });
     // Nothing else stops a sale, so its code was taken.
-    return this.redeem(userId, request);
+    if (!refusal && !abandoned) return this.redeem(userId, request);
+
+    // Networks repeat requests. A "no" must hold for the other copy too, though chips or stock arrive between the two.
+    const { redemption } = await this.settle(userId, id);
+    if (redemption) return redemption;
+    throw refusal
+      ? conflict(refusal.code, refusal.message, {
+          shortfall: refusal.shortfall,
+        })
+      : conflict(
+          'abandoned',
+          'That try was refused or called off. Start a new one.',
+        );
   }
 
   /** What became of a request whose reply was lost. The member's lock makes it either come first or never buy. */

@@ -129,7 +129,7 @@ export async function startRound(
   >();
   const ticked = new Set<string>();
   const asked: { id: string; member: TestAccount }[] = [];
-  const abandoned = new Set<string>();
+  const neverBought = new Set<string>();
   const sales = new Map<string, Redemption & { memberId: string }>();
   const closed = new Map<string, string>();
   const restocked: string[] = [];
@@ -214,6 +214,7 @@ export async function startRound(
             ])
           )
             recordSale(reply.body, member.id);
+          else neverBought.add(id);
         };
       case 'settle': {
         const lost = recent(asked);
@@ -226,7 +227,7 @@ export async function startRound(
               .expect(200)
           ).body;
           if (redemption) recordSale(redemption, lost.member.id);
-          else abandoned.add(lost.id);
+          else neverBought.add(lost.id);
           tally(`settle ${redemption ? 'bought' : 'not_bought'}`);
         };
       }
@@ -273,7 +274,7 @@ export async function startRound(
     },
 
     async expectBooksToAgree(): Promise<void> {
-      expect([...abandoned].filter((id) => sales.has(id))).toEqual([]);
+      expect([...neverBought].filter((id) => sales.has(id))).toEqual([]);
       const standing = [...sales.values()].filter(
         ({ id }) => closed.get(id) !== 'cancelled',
       );

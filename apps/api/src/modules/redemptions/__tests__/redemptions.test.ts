@@ -132,6 +132,24 @@ describe('redeeming', () => {
     expect(await balanceOf(api, member)).toBe(30);
   });
 
+  test('a refusal is final for its id, so a repeated copy cannot buy once chips arrive', async () => {
+    const member = await api.make.member({ chips: 20 });
+    const reward = await api.make.reward();
+    const id = randomUUID();
+    const answer = async () =>
+      (await askToRedeem(api, member, reward, id).expect(409)).body.code;
+    expect([await answer(), await answer()]).toEqual([
+      'insufficient_balance',
+      'insufficient_balance',
+    ]);
+
+    await api.make.chips(member, 10);
+
+    expect(await answer()).toBe('abandoned');
+    expect(await balanceOf(api, member)).toBe(30);
+    await redeem(api, member, reward);
+  });
+
   test("an id opens neither another reward nor another member's code", async () => {
     const { member, reward, redemption } = await issuedCode(api);
     const other = await api.make.member({ chips: 50 });
