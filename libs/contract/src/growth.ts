@@ -41,3 +41,8 @@ export interface ServiceRecordRow {
   serviceHours: number;
   method: CheckInMethod;
 }
+
+/** `GET /service-record/page`: a whole document, with members' text escaped. */
+export interface PrintablePage {
+  html: string;
+}

@@ -37,6 +37,10 @@ export const checkIns = pgTable(
     capturedAt: instant().notNull(),
     /** `weekIndex` of the capture time in the venue's zone. */
     week: integer().notNull(),
+    /** These three are copied from the opportunity by a trigger, so that impact adds up from one index. */
+    partnerId: uuid(),
+    hours: doublePrecision(),
+    serviceHours: doublePrecision(),
     status: text({ enum: CHECK_IN_STATUSES }).notNull(),
     rejectCode: text({ enum: REJECT_CODES }),
     /** Set when it implies impossible travel. */
@@ -52,8 +56,15 @@ export const checkIns = pgTable(
     uniqueIndex('check_ins_one_claim')
       .on(table.userId, table.opportunityId)
       .where(sql`${table.status} = 'pending'`),
-    index('check_ins_weeks')
-      .on(table.userId, table.week)
+    index('check_ins_history')
+      .on(
+        table.userId,
+        table.week,
+        table.capturedAt,
+        table.partnerId,
+        table.hours,
+        table.serviceHours,
+      )
       .where(sql`${table.status} = 'accepted'`),
     index('check_ins_with_position')
       .on(table.capturedAt)

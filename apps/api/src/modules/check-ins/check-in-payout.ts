@@ -5,8 +5,8 @@ import { sql } from 'drizzle-orm';
 import { Clock } from '../../common/clock';
 import type { Tx } from '../../database/database';
 import { statement } from '../../database/statement';
-import { ActivityRecorder } from '../activity/activity-recorder';
-import { LedgerWriter } from '../ledger/ledger-writer';
+import { ActivityAnnouncer } from '../activity/activity-announcer';
+import { appendToLedger, LedgerWriter } from '../ledger/ledger-writer';
 import { Notifier } from '../notifications/notifier';
 import { PathwayProgress } from '../pathways/pathway-progress';
 import { LiveUpdates } from '../realtime/live-updates';
@@ -20,14 +20,23 @@ export interface Attendance {
   week: number;
 }
 
-const completeTasks = statement<{
-  userId: string;
-  taskIds: string[];
-  now: string;
-}>(
-  ({ userId, taskIds, now }) => sql`
-    insert into task_completions (user_id, task_id, completed_at)
-    select ${userId}, unnest(${taskIds}::uuid[]), ${now}`,
+const payOut = statement<
+  Attendance &
+    Pick<CheckInFacts, 'chipValue' | 'title'> & {
+      target: string;
+      taskIds: string[];
+      now: string;
+    }
+>(
+  (p) => sql`
+    with paid as (${appendToLedger(
+      sql`values (${p.userId}, ${p.chipValue}, 'checkin', ${p.id}, ${p.title}, ${p.target}, ${p.now})`,
+    )}),
+    ticked as (
+      insert into task_completions (user_id, task_id, completed_at)
+      select ${p.userId}, unnest((select ${p.taskIds}::uuid[])), ${p.now})
+    insert into activity_events (user_id, type, ref_id, source_id, created_at)
+    values (${p.userId}, 'checked_in', ${p.opportunityId}, ${p.id}, least(${p.capturedAt}::timestamptz, ${p.now}))`,
 );
 
 /** Everything that follows from an accepted check-in, whether a position or staff confirmed it. */
@@ -36,7 +45,7 @@ export class CheckInPayout {
   constructor(
     private readonly clock: Clock,
     private readonly ledger: LedgerWriter,
-    private readonly activity: ActivityRecorder,
+    private readonly activity: ActivityAnnouncer,
     private readonly pathways: PathwayProgress,
     private readonly notifier: Notifier,
     private readonly live: LiveUpdates,
@@ -45,24 +54,20 @@ export class CheckInPayout {
   /** `facts` were read before the check-in was accepted. */
   async pay(
     tx: Tx,
-    { id, userId, opportunityId, capturedAt, week }: Attendance,
+    attendance: Attendance,
     facts: CheckInFacts,
   ): Promise<Award> {
-    await this.ledger.post(tx, {
-      userId,
-      delta: facts.chipValue,
-      reason: 'checkin',
-      refId: id,
-      title: facts.title,
+    const { id, userId, week } = attendance;
+    const { chipValue, title, nextTasks } = facts;
+    await tx.all(payOut, {
+      ...attendance,
+      chipValue,
+      title,
       target: links.checkIn(id),
+      taskIds: nextTasks.map(({ taskId }) => taskId),
+      now: this.clock.iso(),
     });
-    await this.activity.record(tx, {
-      userId,
-      type: 'checked_in',
-      refId: opportunityId,
-      sourceId: id,
-      at: capturedAt,
-    });
+    tx.afterCommit(() => this.ledger.announce(userId));
     tx.afterCommit(() =>
       this.live.changed(
         userId,
@@ -74,10 +79,15 @@ export class CheckInPayout {
         'serviceRecord',
       ),
     );
+    tx.afterCommit(() => this.activity.announce([id]));
     return {
-      chips: facts.chipValue,
+      chips: chipValue,
       streakWeeks: await this.extendStreak(tx, userId, week, facts),
-      milestones: await this.advancePathways(tx, userId, facts),
+      milestones: await this.pathways.reach(
+        tx,
+        userId,
+        nextTasks.flatMap(({ finishes }) => finishes ?? []),
+      ),
     };
   }
 
@@ -99,24 +109,6 @@ export class CheckInPayout {
     return currentStreak(
       weeks.add(week),
       weekIndex(this.clock.now().getTime(), facts.timeZone),
-    );
-  }
-
-  private async advancePathways(
-    tx: Tx,
-    userId: string,
-    { nextTasks }: CheckInFacts,
-  ): Promise<Award['milestones']> {
-    if (nextTasks.length === 0) return [];
-    await tx.all(completeTasks, {
-      userId,
-      taskIds: nextTasks.map(({ taskId }) => taskId),
-      now: this.clock.iso(),
-    });
-    return this.pathways.reach(
-      tx,
-      userId,
-      nextTasks.flatMap(({ finishes }) => finishes ?? []),
     );
   }
 }

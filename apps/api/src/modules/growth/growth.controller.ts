@@ -1,6 +1,11 @@
 import { Controller, Get, Query } from '@nestjs/common';
-import { ApiProduces } from '@nestjs/swagger';
-import type { Impact, Page, Progress, ServiceRecordRow } from '@yvo/contract';
+import type {
+  Impact,
+  Page,
+  PrintablePage,
+  Progress,
+  ServiceRecordRow,
+} from '@yvo/contract';
 import { Access, Caller, type Member } from '../../common/access';
 import { Clock } from '../../common/clock';
 import { CsvFile, venueTime } from '../../common/csv';
@@ -44,13 +49,12 @@ export class GrowthController {
   }
 
   @Get('service-record/page')
-  @ApiProduces('text/html')
-  async page(@Caller() member: Member): Promise<string> {
+  async page(@Caller() member: Member): Promise<PrintablePage> {
     const rows = await readWholeServiceRecord(this.db, member.id);
     const today = venueTime(this.clock.iso(), rows[0]?.timeZone ?? 'UTC').slice(
       0,
       10,
     );
-    return serviceRecordPage(member, rows, today);
+    return { html: serviceRecordPage(member, rows, today) };
   }
 }

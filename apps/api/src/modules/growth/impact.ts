@@ -5,35 +5,32 @@ import { signedOut } from '../../common/api-error';
 import type { Queries } from '../../database/database';
 import { statement } from '../../database/statement';
 
-export const HOURS = sql`date_part('epoch', o.end_at - o.start_at) / 3600`;
+/** Grouping by partner first is much cheaper than `count(distinct)`, which sorts. */
+const totals = (where: SQL) => sql`
+  select coalesce(round(sum(hours)::numeric, 2), 0) as hours, coalesce(sum(attended), 0) as attended,
+    coalesce(round(sum(service_hours)::numeric, 2), 0) as "serviceHours", count(*) as "partnersHelped"
+  from (
+    select sum(hours) as hours, count(*) as attended, sum(service_hours) as service_hours
+    from check_ins where status = 'accepted' and ${where} group by partner_id) by_partner`;
 
-const figures = (where: SQL) => sql`json_build_object(
-  'hours', coalesce(round((sum(hours) filter (where ${where}))::numeric, 2), 0),
-  'attended', count(*) filter (where ${where}),
-  'serviceHours', coalesce(sum(service_hours) filter (where ${where}), 0),
-  'partnersHelped', count(distinct partner_id) filter (where ${where}))`;
+const asJson = (query: SQL) =>
+  sql`(select to_json(figures) from (${query}) figures)`;
 
 const selectImpact = statement<
   { userId: string; since: string },
   Omit<Impact, 'community'> & { community: ImpactFigures | null }
 >(
   ({ userId, since }) => sql`
-    select ${figures(sql`captured_at >= ${since}`)} as "last30Days", ${figures(sql`true`)} as "allTime",
-      (select json_build_object('hours', hours, 'attended', attended, 'serviceHours', service_hours,
-        'partnersHelped', partners_helped) from community_impact) as community
-    from (
-      select c.captured_at, ${HOURS} as hours, o.service_hours, o.partner_id
-      from check_ins c join opportunities o on o.id = c.opportunity_id
-      where c.user_id = ${userId} and c.status = 'accepted') attended`,
+    select ${asJson(totals(sql`user_id = ${userId} and captured_at >= ${since}`))} as "last30Days",
+      ${asJson(totals(sql`user_id = ${userId}`))} as "allTime",
+      ${asJson(sql`
+        select hours, attended, service_hours as "serviceHours", partners_helped as "partnersHelped"
+        from community_impact`)} as community`,
 );
 
 const recount = statement<object>(
   () => sql`
-    insert into community_impact (hours, attended, service_hours, partners_helped)
-    select coalesce(round(sum(people * ${HOURS})::numeric, 2), 0), coalesce(sum(people), 0),
-      coalesce(sum(people * o.service_hours), 0), count(distinct o.partner_id)
-    from (select opportunity_id, count(*) as people from check_ins where status = 'accepted' group by 1) c
-    join opportunities o on o.id = c.opportunity_id
+    insert into community_impact (hours, attended, service_hours, partners_helped) ${totals(sql`true`)}
     on conflict (only_row) do update set hours = excluded.hours, attended = excluded.attended,
       service_hours = excluded.service_hours, partners_helped = excluded.partners_helped`,
 );

@@ -4,7 +4,6 @@ import { readTimeCursor, toPage } from '../../common/paging';
 import type { Queries } from '../../database/database';
 import { statement } from '../../database/statement';
 import { byCaptureTime } from '../check-ins/read-check-ins';
-import { HOURS } from './impact';
 
 const selectRows = statement<
   { userId: string; cursorAt: string; cursorId: string; take: number | null },
@@ -12,9 +11,9 @@ const selectRows = statement<
 >(
   (p) => sql`
     select c.id, o.title, p.name as "partnerName", o.start_at as "startAt", o.time_zone as "timeZone",
-      round((${HOURS})::numeric, 2) as hours, o.service_hours as "serviceHours", c.method, c.captured_at as "capturedAt"
+      round(c.hours::numeric, 2) as hours, c.service_hours as "serviceHours", c.method, c.captured_at as "capturedAt"
     from (
-      select id, opportunity_id, method, captured_at from check_ins
+      select id, opportunity_id, method, captured_at, hours, service_hours from check_ins
       where user_id = ${p.userId} and status = 'accepted' and (captured_at, id) < (${p.cursorAt}, ${p.cursorId})
       order by captured_at desc, id desc limit ${p.take}) c
     join opportunities o on o.id = c.opportunity_id join partners p on p.id = o.partner_id

@@ -13,16 +13,16 @@ const livePathways = (userId: SQL) => sql`
   select p.id, p.title, p.description, p.created_at as "createdAt",
     (select json_build_object('id', id, 'name', name, 'verified', verified, 'logoUrl', logo_url)
       from partners where id = p.partner_id) as partner,
-    array_to_json(array(
-      select json_build_object('id', m.id, 'title', m.title, 'order', m.position, 'chipBonus', m.chip_bonus,
-        'completedAt', (select ${isoTime(sql`completed_at`)} from milestone_completions
-          where user_id = ${userId} and milestone_id = m.id),
-        'tasks', array(
-          select json_build_object('id', t.id, 'title', t.title, 'kind', t.kind, 'opportunityTag', t.opportunity_tag,
-            'completedAt', (select ${isoTime(sql`completed_at`)} from task_completions
-              where user_id = ${userId} and task_id = t.id))
-          from tasks t where t.milestone_id = m.id and t.retired_at is null order by t.position))
-      from milestones m where m.pathway_id = p.id and m.retired_at is null order by m.position)) as milestones
+    to_json(array(
+      select milestone from (
+        select m.id, m.title, m.position as "order", m.chip_bonus as "chipBonus", ${isoTime(sql`reached.completed_at`)} as "completedAt",
+          array(
+            select task from (
+              select t.id, t.title, t.kind, t.opportunity_tag as "opportunityTag", ${isoTime(sql`done.completed_at`)} as "completedAt"
+              from tasks t left join task_completions done on done.user_id = ${userId} and done.task_id = t.id
+              where t.milestone_id = m.id and t.retired_at is null order by t.position) task) as tasks
+        from milestones m left join milestone_completions reached on reached.user_id = ${userId} and reached.milestone_id = m.id
+        where m.pathway_id = p.id and m.retired_at is null order by m.position) milestone)) as milestones
   from pathways p where p.status = 'live'`;
 
 const selectPage = statement<

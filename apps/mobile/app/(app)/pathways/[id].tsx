@@ -1,0 +1,1 @@
+export { PathwayScreen as default } from '@/features/pathways/PathwayScreen';

@@ -1,0 +1,1 @@
+export { PathwaysScreen as default } from '@/features/pathways/PathwaysScreen';
