@@ -65,6 +65,9 @@ CREATE TABLE "check_ins" (
 	"accuracy_m" double precision,
 	"captured_at" timestamp(3) with time zone NOT NULL,
 	"week" integer NOT NULL,
+	"partner_id" uuid,
+	"hours" double precision,
+	"service_hours" double precision,
 	"status" text NOT NULL,
 	"reject_code" text,
 	"flagged_at" timestamp(3) with time zone,
@@ -408,7 +411,7 @@ CREATE INDEX "users_by_partner" ON "users" USING btree ("partner_id") WHERE "use
 CREATE INDEX "users_to_erase" ON "users" USING btree ("deleted_at") WHERE "users"."deleted_at" is not null and "users"."erased_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "check_ins_one_accepted" ON "check_ins" USING btree ("user_id","opportunity_id") WHERE "check_ins"."status" = 'accepted';--> statement-breakpoint
 CREATE UNIQUE INDEX "check_ins_one_claim" ON "check_ins" USING btree ("user_id","opportunity_id") WHERE "check_ins"."status" = 'pending';--> statement-breakpoint
-CREATE INDEX "check_ins_weeks" ON "check_ins" USING btree ("user_id","week") WHERE "check_ins"."status" = 'accepted';--> statement-breakpoint
+CREATE INDEX "check_ins_history" ON "check_ins" USING btree ("user_id","week","captured_at","partner_id","hours","service_hours") WHERE "check_ins"."status" = 'accepted';--> statement-breakpoint
 CREATE INDEX "check_ins_with_position" ON "check_ins" USING btree ("captured_at") WHERE "check_ins"."lat" is not null;--> statement-breakpoint
 CREATE INDEX "check_ins_by_user" ON "check_ins" USING btree ("user_id","captured_at");--> statement-breakpoint
 CREATE INDEX "check_ins_by_opportunity" ON "check_ins" USING btree ("opportunity_id","captured_at","id");--> statement-breakpoint
