@@ -154,12 +154,12 @@ export class Actor {
     if (!(await this.settle())) return;
     const request = { id: randomUUID(), rewardId, cost };
     await stores.saved.save(IN_FLIGHT, request);
-    await api.post<Redemption>('/redemptions', request).then(
-      ({ data }) => this.conclude(request.id, data),
-      (error: unknown) =>
-        error instanceof ApiFailure && error.kind === 'refused'
-          ? this.conclude(request.id, null)
-          : this.settle(),
-    );
+    try {
+      const { data } = await api.post<Redemption>('/redemptions', request);
+      await this.conclude(request.id, data);
+    } catch (error) {
+      const refused = error instanceof ApiFailure && error.kind === 'refused';
+      await (refused ? this.conclude(request.id, null) : this.settle());
+    }
   }
 }
