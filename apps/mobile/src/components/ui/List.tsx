@@ -1,13 +1,10 @@
-import {
-  FlashList,
-  type FlashListProps,
-  type FlashListRef,
-} from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/tokens';
 import { Refresher } from '@/device/Refresher';
 import { useBottomClearance } from './bottomClearance';
+import { FlashList } from './largeParts';
 import { Spinner } from './Spinner';
 
 export type ListRef<Item> = FlashListRef<Item>;

@@ -1,26 +1,13 @@
-import { Image, type ImageStyle } from 'expo-image';
-import type { StyleProp } from 'react-native';
+import { CachedImage, type CachedImageProps } from '@/device/CachedImage';
 import { serverOrigin } from '@/device/serverOrigin';
 
-interface Props {
+interface Props extends Omit<CachedImageProps, 'uri'> {
   /** A path on our own server, such as a `logoUrl`, or the `data:` URI of an image that is not public yet. */
   path: string;
-  /** `contain` shows all of it. */
-  contentFit?: 'cover' | 'contain';
-  style: StyleProp<ImageStyle>;
 }
 
 /** An uploaded image. It is decoration: the text beside it names the thing. */
-export function Picture({ path, contentFit, style }: Props) {
-  return (
-    <Image
-      source={path.startsWith('data:') ? path : serverOrigin + path}
-      contentFit={contentFit}
-      recyclingKey={path}
-      alt=""
-      accessibilityLabel=""
-      draggable={false}
-      style={style}
-    />
-  );
+export function Picture({ path, ...look }: Props) {
+  const uri = path.startsWith('data:') ? path : serverOrigin + path;
+  return <CachedImage uri={uri} {...look} />;
 }

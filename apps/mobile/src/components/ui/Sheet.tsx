@@ -1,5 +1,6 @@
+import { SheetPanel } from './largeParts';
 import { Overlay } from './Overlay';
-import { SheetPanel, type SheetPanelProps } from './SheetPanel';
+import type { SheetPanelProps } from './SheetPanel';
 
 /** A bottom sheet as tall as its content, which scrolls when it must. Its children mount when it opens. */
 export function Sheet({ open, ...panel }: SheetPanelProps & { open: boolean }) {
