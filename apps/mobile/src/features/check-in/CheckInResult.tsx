@@ -124,7 +124,13 @@ export function CheckInResult({
           }
         />
       )}
-      {award && <Earnings award={award} banked={!known.unsynced} />}
+      {award && (
+        <Earnings
+          award={award}
+          banked={!known.unsynced}
+          onLeave={live ? onClose : undefined}
+        />
+      )}
       {!live && !award && (
         <Group>
           <LinkRow

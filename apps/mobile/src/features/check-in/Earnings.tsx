@@ -1,6 +1,6 @@
 import { links, type Award } from '@yvo/contract';
+import { router } from 'expo-router';
 import { Group } from '@/components/ui/Group';
-import { LinkRow } from '@/components/ui/LinkRow';
 import { Row } from '@/components/ui/Row';
 import { plural } from '@/lib/format';
 import { useCollection, useMe } from '@/stores/mirror';
@@ -10,10 +10,12 @@ interface Props {
   award: Award;
   /** Whether the mirror's balance includes the award yet. */
   banked: boolean;
+  /** Called before a row opens another screen. */
+  onLeave?: () => void;
 }
 
 /** What else a check-in brought: the streak, milestones and a reward to aim at. */
-export function Earnings({ award, banked }: Props) {
+export function Earnings({ award, banked, onLeave }: Props) {
   const me = useMe();
   const rewards = useCollection('rewards');
   const [progress] = useCollection('progress');
@@ -26,6 +28,10 @@ export function Earnings({ award, banked }: Props) {
   const isBest =
     streakWeeks > 1 && progress && streakWeeks >= progress.longestStreakWeeks;
   if (streakWeeks === 0 && milestones.length === 0 && !banked) return null;
+  const open = (path: string) => () => {
+    onLeave?.();
+    router.navigate(path);
+  };
   return (
     <Group>
       {streakWeeks > 0 && (
@@ -40,9 +46,9 @@ export function Earnings({ award, banked }: Props) {
         />
       )}
       {milestones.map(({ id, pathwayId, title, chipBonus }) => (
-        <LinkRow
+        <Row
           key={id}
-          to={links.pathway(pathwayId)}
+          onPress={open(links.pathway(pathwayId))}
           icon="award"
           accent="gold"
           title={`${title} complete`}
@@ -54,8 +60,8 @@ export function Earnings({ award, banked }: Props) {
         />
       ))}
       {banked && me && (
-        <LinkRow
-          to={reward ? links.reward(reward.id) : links.chips}
+        <Row
+          onPress={open(reward ? links.reward(reward.id) : links.chips)}
           icon="gift"
           accent="gold"
           title={

@@ -1,6 +1,5 @@
 import { links } from '@yvo/contract';
 import { router } from 'expo-router';
-import { Platform } from 'react-native';
 import {
   openLocationSettings,
   type FixFailure,
@@ -16,12 +15,11 @@ export const LOCATION_PROBLEMS: Record<
 > = {
   denied: {
     title: 'Location is not allowed',
-    message:
-      'We need it to check you in and show what is near. You can still allow it.',
+    message: 'We need it to see where you are. You can still allow it.',
   },
   blocked: {
     title: 'Location is blocked',
-    message: `We need it to check you in and show what is near. Allow it in ${Platform.OS === 'web' ? "your browser's settings for this site" : 'Settings'}.`,
+    message: 'We need it to see where you are. Allow it in Settings.',
   },
   services_off: {
     title: 'Location is switched off',

@@ -33,7 +33,7 @@ export function explainRefusal(
     case 'too_far':
       return {
         title: "You're too far away",
-        message: `${position ? `You're ${formatDistance(distanceM(opportunity, position))} away. ` : ''}Get within ${formatDistance(opportunity.checkInRadiusM)} of ${opportunity.address} and try again.`,
+        message: `${position ? `You're ${formatDistance(distanceM(opportunity, position))} away. ` : ''}Get within ${formatDistance(opportunity.checkInRadiusM)} of the venue and try again.`,
         canRetry: true,
       };
     case 'not_allowed':
