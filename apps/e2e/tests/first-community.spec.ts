@@ -70,7 +70,7 @@ async function join(
   name: string,
   age?: number,
 ) {
-  await fill(page, { 'Email or phone': contact });
+  await fill(page, { Email: contact });
   await tap(page, 'Send code');
   const code = () =>
     /(\d{6}) is your/.exec(mailbox.last.get(contact) ?? '')?.[1] ?? '';

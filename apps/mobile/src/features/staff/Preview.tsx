@@ -2,18 +2,22 @@ import type { QueueItemOf, VettedKind } from '@yvo/contract';
 import { MINUTE_MS } from '@yvo/rules';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { Group } from '@/components/ui/Group';
 import { PartnerName } from '@/components/ui/PartnerName';
 import { Picture } from '@/components/ui/Picture';
+import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { radii } from '@/constants/tokens';
 import { openDirections } from '@/device/directions';
 import { CardFace } from '@/features/discover/CardFace';
 import { useDistance } from '@/features/opportunity/useDistance';
 import { RewardCard } from '@/features/shop/RewardCard';
+import { plural } from '@/lib/format';
 import { useAction } from '@/lib/useAction';
 import { useNow } from '@/stores/clock';
 import { FactList } from './FactLists';
-import { factsOf } from './facts';
+import { factsOf, howItIsDone } from './facts';
 
 export type ShownOf<Kind extends VettedKind> = Pick<
   QueueItemOf<Kind>,
@@ -38,7 +42,9 @@ export function Preview({
       {picture ? (
         <Picture path={picture} contentFit="contain" style={styles.picture} />
       ) : null}
-      <FactList facts={factsOf(shown.kind, shown.content)} />
+      {shown.kind !== 'pathway' && (
+        <FactList facts={factsOf(shown.kind, shown.content)} />
+      )}
       {shown.kind === 'opportunity' && <PinCheck {...shown} />}
     </Stack>
   );
@@ -72,7 +78,7 @@ function MemberView({
         </View>
       );
     case 'pathway':
-      return <PartnerName partner={partner} numberOfLines={4} />;
+      return <PathwayFace {...shown} />;
     case 'partner':
       return (
         <PartnerName
@@ -110,6 +116,39 @@ function OpportunityFace({
         size={{ width, height }}
       />
     </View>
+  );
+}
+
+/** Laid out as the member's screen is, with nothing to tick and nothing cut short. */
+function PathwayFace({ partner, content }: ShownOf<'pathway'>) {
+  return (
+    <>
+      <Stack gap="sm">
+        <Text variant="heading">{content.title}</Text>
+        <PartnerName partner={partner} />
+        <Text color="secondary">{content.description}</Text>
+      </Stack>
+      {content.milestones.map(({ id, title, chipBonus, tasks }, index) => (
+        <Group key={id} label={`Milestone ${index + 1}`}>
+          <Row
+            icon="award"
+            accent="gold"
+            title={title}
+            titleColor="gold"
+            subtitle={plural(chipBonus, 'bonus chip')}
+          />
+          {tasks.map((task) => (
+            <Row
+              key={task.id}
+              icon={task.kind === 'checkin' ? 'map-pin' : 'circle'}
+              accent="grey"
+              title={task.title}
+              subtitle={howItIsDone(task)}
+            />
+          ))}
+        </Group>
+      ))}
+    </>
   );
 }
 

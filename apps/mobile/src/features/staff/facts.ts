@@ -15,10 +15,13 @@ export interface Fact {
 
 export const zoneName = (timeZone: string) => timeZone.replaceAll('_', ' ');
 
-const describeTask = ({ title, kind, opportunityTag }: TaskInput) =>
+export const howItIsDone = ({ kind, opportunityTag }: TaskInput) =>
   kind === 'manual'
-    ? `• ${title} (ticked by the member)`
-    : `• ${title} (check-in at ${opportunityTag ? tagStyles[opportunityTag].label : 'anything'})`;
+    ? 'Ticked by the member'
+    : `Check-in at ${opportunityTag ? tagStyles[opportunityTag].label : 'anything'}`;
+
+const describeTask = (task: TaskInput) =>
+  `• ${task.title} (${howItIsDone(task)})`;
 
 const describeMilestone = ({ title, chipBonus, tasks }: MilestoneContent) =>
   [
