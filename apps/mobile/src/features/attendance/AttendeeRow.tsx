@@ -37,7 +37,7 @@ export function AttendeeRow({ attendee, timeZone, onDecided }: Props) {
   return (
     <>
       <Row
-        left={<Avatar person={{ id: handle, handle, displayName }} />}
+        left={<Avatar person={{ id: handle, displayName }} />}
         title={displayName}
         subtitle={`@${handle}, ${how}`}
         right={flagged && <Pill label="Flagged" accent="red" />}

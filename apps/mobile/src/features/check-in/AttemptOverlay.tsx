@@ -112,7 +112,7 @@ function TroubleView({ attempt, onRetry, onClaim, onClose }: Props<Trouble>) {
     (known) =>
       known.opportunityId === opportunity.id && known.status === 'pending',
   );
-  useEffect(haptics.error, []);
+  useEffect(() => haptics.error(), []);
 
   const lost = attempt.stage === 'lost';
   const { title, message, canRetry } = lost
