@@ -145,18 +145,20 @@ test('a link is followed after sign-in, a reload and setup', async ({
   await expect(page.getByRole('heading', { name: 'Discover' })).toBeVisible();
 });
 
-test('a session that the server ends goes back to sign-in and says why', async ({
+test('a session that the server ends goes to sign-in, says why, and then resumes', async ({
   api,
   openPhone,
 }) => {
   const member = await api.make.member();
-  const { page } = await openPhone({ as: member, path: '/me' });
-  await page.getByText(`@${member.handle}`).waitFor();
+  const { page } = await openPhone({ as: member, path: '/settings' });
+  await page.getByText(member.contact).waitFor();
   await api.as(member).post('/auth/sign-out').expect(204);
   await expect(page.getByText('You were signed out')).toBeVisible();
   expect(await page.evaluate('JSON.stringify(localStorage)')).not.toContain(
     member.token,
   );
+  await signIn(page, member.contact);
+  await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
 });
 
 test('a link opened with a dead session is followed after signing in again', async ({

@@ -25,7 +25,7 @@ export function Toasts() {
 
 function Toast({ message }: MessageComponentProps) {
   const insets = useSafeAreaInsets();
-  const { onPress }: MessageOptions = message;
+  const { onPress }: Pick<MessageOptions, 'message' | 'onPress'> = message;
   return (
     // The library's own touch handling reaches only a component that passes its props on.
     <Pressable

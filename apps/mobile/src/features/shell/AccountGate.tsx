@@ -9,6 +9,7 @@ import { useLoadFailed, useMe } from '@/stores/mirror';
 import { useSession } from '@/stores/session';
 import { signOut } from '@/sync/account';
 import { refresh } from '@/sync/pull';
+import { ResumeAfterExpiry } from './ResumeAfterExpiry';
 
 /**
  * Sign-in and setup stand in for the routes instead of being routes. The address is never
@@ -20,7 +21,13 @@ export function AccountGate({ children }: { children: ReactNode }) {
   if (status === 'starting') return null;
   if (status === 'signedOut') return <SignInScreen />;
   if (!me) return <FirstLoad />;
-  return me.hasProfile ? children : <SetupScreen me={me} />;
+  if (!me.hasProfile) return <SetupScreen me={me} />;
+  return (
+    <>
+      {children}
+      <ResumeAfterExpiry userId={me.id} />
+    </>
+  );
 }
 
 function FirstLoad() {
