@@ -28,7 +28,8 @@ test('every documented field refuses a value of the wrong shape by name, and not
   for (const [documented, methods] of Object.entries(docs.paths)) {
     const path = documented.slice(API_PREFIX.length);
     const caller = await callerFor(path);
-    const url = path.replace(/\{\w+\}/g, randomUUID());
+    const anyId = randomUUID();
+    const url = path.replace(/\{\w+\}/g, anyId);
     for (const [method, { requestBody, parameters }] of Object.entries(
       methods,
     )) {
@@ -68,7 +69,7 @@ test('every documented field refuses a value of the wrong shape by name, and not
         attempts.push({
           label: `${method} ${path}`,
           field,
-          send: () => api.as(caller)[method](path.replace(/\{\w+\}/g, 'nope')),
+          send: () => api.as(caller)[method](url.replace(anyId, 'nope')),
         });
     }
   }
