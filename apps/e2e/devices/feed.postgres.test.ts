@@ -86,19 +86,15 @@ it.each([1, 2, 3])(
             unswipe: () => unswipe(phone, nth(upcoming, pick)),
             checkIn: () => checkIn(phone, nth(onNow, pick)),
             redeem: () =>
-              as
-                .post('/redemptions')
-                .send({
-                  id: randomUUID(),
-                  rewardId: reward.id,
-                  cost: reward.cost,
-                }),
+              as.post('/redemptions').send({
+                id: randomUUID(),
+                rewardId: reward.id,
+                cost: reward.cost,
+              }),
             share: () =>
-              as
-                .patch('/me/settings')
-                .send({
-                  sharing: { [nth(ACTIVITY_TYPES, pick)]: pick % 2 === 0 },
-                }),
+              as.patch('/me/settings').send({
+                sharing: { [nth(ACTIVITY_TYPES, pick)]: pick % 2 === 0 },
+              }),
             unfriend: () =>
               as.delete(`/friendships/${phone.rows('friendships')[0]?.id}`),
             async befriend() {

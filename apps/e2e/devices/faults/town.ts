@@ -30,15 +30,13 @@ async function makePathway({ db }: Cluster, partnerId: string) {
   return times(4, async (position) => {
     const [id, milestoneId] = [randomUUID(), randomUUID()];
     const title = `Step ${position}`;
-    await db.orm
-      .insert(milestones)
-      .values({
-        id: milestoneId,
-        pathwayId,
-        title,
-        position,
-        chipBonus: BONUS,
-      });
+    await db.orm.insert(milestones).values({
+      id: milestoneId,
+      pathwayId,
+      title,
+      position,
+      chipBonus: BONUS,
+    });
     await db.orm
       .insert(tasks)
       .values({ id, milestoneId, title, position: 0, kind: 'manual' });
@@ -60,14 +58,12 @@ export async function makeTown(cluster: Cluster, memberCount: number) {
   const everyone = members.map(({ id }) => id);
   await times(5, (n) =>
     cluster.db.transaction((tx) =>
-      cluster.app
-        .get(Notifier)
-        .send(tx, everyone, {
-          type: 'notice',
-          title: `Notice ${n}`,
-          body: 'Sample.',
-          target: links.me,
-        }),
+      cluster.app.get(Notifier).send(tx, everyone, {
+        type: 'notice',
+        title: `Notice ${n}`,
+        body: 'Sample.',
+        target: links.me,
+      }),
     ),
   );
   const farAway: Coordinates = { ...make.town, lat: make.town.lat + 0.1 };

@@ -142,14 +142,12 @@ export class FriendshipsService implements OnModuleInit {
     }
     if (declined)
       await tx.orm.delete(friendships).where(eq(friendships.id, declined.id));
-    await tx.orm
-      .insert(friendships)
-      .values({
-        requesterId: userId,
-        addresseeId: otherId,
-        status: 'pending',
-        createdAt,
-      });
+    await tx.orm.insert(friendships).values({
+      requesterId: userId,
+      addresseeId: otherId,
+      status: 'pending',
+      createdAt,
+    });
     const { user: me } = await this.seen(tx, otherId, userId);
     await this.notifier.send(tx, otherId, {
       type: 'friend_request',

@@ -174,14 +174,12 @@ test.each(RELATIONSHIPS)(
     const socket = await api.connect(viewer);
     // A hidden member can no longer swipe, but a write that was under way can still commit.
     await api.db.transaction((tx) =>
-      api.app
-        .get(ActivityRecorder)
-        .record(tx, {
-          userId: author.id,
-          type: 'interested',
-          refId: after.id,
-          sourceId: randomUUID(),
-        }),
+      api.app.get(ActivityRecorder).record(tx, {
+        userId: author.id,
+        type: 'interested',
+        refId: after.id,
+        sourceId: randomUUID(),
+      }),
     );
     await socket.settled();
 
