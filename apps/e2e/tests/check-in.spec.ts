@@ -1,4 +1,5 @@
 import { links } from '@yvo/contract';
+import { DAY_MS } from '@yvo/rules';
 import { eq } from 'drizzle-orm';
 import { text } from 'node:stream/consumers';
 import { Settings } from '../../api/src/config/settings';
@@ -208,4 +209,27 @@ test('"I was there" is confirmed from the check-in list, which exports', async (
   await expect(desk.page.getByText('confirmed by staff')).toBeVisible();
   await expect(heading(phone, "You're checked in")).toBeVisible();
   expect(await balanceOf(api, member)).toBe(10);
+});
+
+test('a member whose battery died finds the ended event without having swiped, and asks staff', async ({
+  api,
+  openPhone,
+}) => {
+  const member = await api.make.member();
+  const endedAgo = (days: number, title: string) =>
+    api.make.opportunity({ title, startsInMs: -days * DAY_MS });
+  await endedAgo(2, 'Food bank sorting');
+  await endedAgo(8, 'Too long ago');
+  const { page } = await openPhone({ as: member, path: '/discover' });
+
+  await page.getByRole('button', { name: 'Search in a list' }).click();
+  await expect(page.getByText('Ended. Were you there?')).toBeVisible();
+  await expect(page.getByText('Too long ago')).toBeHidden();
+  await page.getByText('Food bank sorting').click();
+  await page.getByRole('button', { name: 'I was there' }).click();
+  await page.getByRole('button', { name: 'Ask staff to confirm' }).click();
+
+  await expect
+    .poll(() => api.pull(member, 'checkIns'))
+    .toMatchObject([{ method: 'staff', status: 'pending' }]);
 });

@@ -34,6 +34,7 @@ export const KEPT = {
   onSoon: 40,
   friends: 60,
   found: 100,
+  ended: 30,
   // The device pulls again before it has swiped through the spare ones.
   stack: CARDS_KEPT_OFFLINE + 30,
 };
@@ -83,6 +84,13 @@ const found = plannedOnce<SeekerParams & FilterParams, Id>(
     order by ${tagRank(p)}, o.start_at, o.id limit ${KEPT.found}`,
 );
 
+const ended = plannedOnce<SeekerParams & FilterParams & { by: string }, Id>(
+  (p) => sql`
+    with ${partnerNames(p)}
+    select o.id from opportunities o where ${throughFilter(p)} and ${liveInArea(p)} and o.end_at <= ${p.by} and ${hasWords(p)}
+    order by o.end_at desc, o.id limit ${KEPT.ended}`,
+);
+
 export const selectByIds = plannedOnce<ViewerParams & { ids: string[] }, Card>(
   (p) =>
     cards(p, {
@@ -106,3 +114,16 @@ export function findMatching(
   };
   return queries.all(params.words.length > 0 ? found : stack, params);
 }
+
+/** What was live at `since` and has ended by `by`, latest first. */
+export const findEnded = (
+  queries: Queries,
+  member: Member,
+  filter: DiscoverFilter,
+  { since, by }: { since: string; by: string },
+) =>
+  queries.all(ended, {
+    ...seekerParams(member, filter, since),
+    ...filterParams(filter),
+    by,
+  });

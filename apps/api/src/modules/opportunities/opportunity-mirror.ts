@@ -20,6 +20,7 @@ import { readAttended } from './calendar.sql';
 import { readCard } from './card.sql';
 import { areaParams } from './matching.sql';
 import {
+  findEnded,
   findMatching,
   friendsInterests,
   interests,
@@ -85,12 +86,11 @@ export class OpportunityMirror implements OnModuleInit {
     const matching = (wanted: DiscoverFilter) =>
       findMatching(queries, member, wanted, now);
 
+    const since = this.clock.iso(-LATE_ARRIVAL_MS);
+
     const reasons = [
       // An interest stays after its end for as long as "I was there" is possible.
-      await queries.all(interests, {
-        ...viewer,
-        since: this.clock.iso(-LATE_ARRIVAL_MS),
-      }),
+      await queries.all(interests, { ...viewer, since }),
       here ? await onAround({ ...here, radiusM: AROUND_HERE_M }, DAY_MS) : [],
       // What is on now has left the stack, but the list and the nearby banner show it.
       await onAround(searchArea(member, filter), HOUR_MS),
@@ -101,6 +101,8 @@ export class OpportunityMirror implements OnModuleInit {
       await queries.all(friendsInterests, viewer),
       // Filters can be cleared with no signal, so the plain stack is held too.
       Object.keys(stackFilter).length > 0 ? await matching({}) : [],
+      // "I was there" needs no swipe first, so the list has to offer what has just ended.
+      await findEnded(queries, member, filter, { since, by: now }),
     ];
     return new Set(reasons.flat().map(({ id }) => id));
   }

@@ -1,5 +1,5 @@
 import type { DiscoverFilter } from '@yvo/contract';
-import { MINUTE_MS } from '@yvo/rules';
+import { LATE_ARRIVAL_MS, MINUTE_MS } from '@yvo/rules';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/SearchField';
@@ -29,6 +29,9 @@ export function SearchList({ filter, onSearch }: Props) {
   const failed = useLoadFailed('opportunities');
   const { text = '', ...unsearched } = filter;
   const matches = selectMatches(rows, me, filter, now);
+  const missed = selectMatches(rows, me, filter, now - LATE_ARRIVAL_MS)
+    .filter((row) => phaseOf(row, now) === 'over' && !row.checkedIn)
+    .sort((a, b) => b.endAt.localeCompare(a.endAt));
   const anyMatch = (wider: DiscoverFilter) =>
     selectMatches(rows, me, wider, now).length > 0;
 
@@ -66,6 +69,7 @@ export function SearchList({ filter, onSearch }: Props) {
             label: 'Coming up',
             rows: matches.filter((row) => phaseOf(row, now) === 'upcoming'),
           },
+          { label: 'Ended. Were you there?', rows: missed },
         ]}
         empty={whyEmpty()}
       />
