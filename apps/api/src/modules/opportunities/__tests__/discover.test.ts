@@ -363,6 +363,7 @@ describe('the mirrored collection', () => {
       'passed',
       'card',
       "friend's",
+      'over',
     ]);
   });
 
