@@ -1,7 +1,6 @@
 import {
   TAGS,
   TASK_KINDS,
-  type CodeRequest,
   type MilestoneInput,
   type OpportunityInput,
   type PartnerContent,
@@ -165,11 +164,6 @@ export const pathwayFields: Fields<PathwayInput> = {
 export const organisationFields: Fields<PartnerContent> = {
   name: titleField,
   logoUrl: imageUrlField,
-};
-
-/** The server then reads it as an email or a phone number. */
-export const contactFields: Fields<CodeRequest> = {
-  contact: textField({ max: 254 }),
 };
 
 export const reasonFields: Fields<Reasoned> = {

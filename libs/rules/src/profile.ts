@@ -1,4 +1,9 @@
-import { LIMITS, TAGS, type ProfileInput } from '@yvo/contract';
+import {
+  LIMITS,
+  TAGS,
+  type CodeRequest,
+  type ProfileInput,
+} from '@yvo/contract';
 import {
   choiceField,
   latitudeField,
@@ -25,6 +30,11 @@ export const handleField: Field<string> = {
       ? { value }
       : { error: 'Use 3 to 20 letters, numbers or _, with no spaces.' };
   },
+};
+
+/** The server then reads it as an email or a phone number. */
+export const contactFields: Fields<CodeRequest> = {
+  contact: textField({ max: 254 }),
 };
 
 export const signInCodeField: Field<string> = {

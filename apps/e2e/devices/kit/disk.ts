@@ -1,7 +1,7 @@
 import type {
   Credentials,
   KeyValueStorage,
-  TokenStore,
+  Keychain,
   Watch,
 } from '@/device/ports';
 
@@ -51,7 +51,7 @@ export class Disk {
       multiRemove: (keys) =>
         change(keys, () => keys.forEach((key) => this.values.delete(key))),
     };
-    const tokenStore: TokenStore = {
+    const keychain: Keychain = {
       read: async () => this.credentials,
       write: (next) => change([SESSION_KEY], () => (this.credentials = next)),
       clear: () => change([SESSION_KEY], () => (this.credentials = null)),
@@ -60,7 +60,7 @@ export class Disk {
       this.watchers.set(self, onChange);
       return () => void this.watchers.delete(self);
     };
-    return { storage, tokenStore, watchOtherTabs, cut: () => (alive = false) };
+    return { storage, keychain, watchOtherTabs, cut: () => (alive = false) };
   }
 
   private read(key: string): string | null {

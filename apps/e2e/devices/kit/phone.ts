@@ -135,7 +135,7 @@ export class Phone {
 
   private install(): Device {
     const { deviceTime = Date.now, timing } = this.options;
-    const { storage, tokenStore, watchOtherTabs, cut } = this.disk.mount();
+    const { storage, keychain, watchOtherTabs, cut } = this.disk.mount();
     const origin = this.network.pickOrigin();
     const client = createClient(origin + API_PREFIX);
     client.api.defaults.adapter = this.network.adapter;
@@ -145,7 +145,7 @@ export class Phone {
       client,
       origin,
       transports: [this.network.transport()],
-      tokenStore,
+      keychain,
       watchOtherTabs,
       watchConnectivity: (onChange) => {
         this.tellConnectivity = onChange;

@@ -17,7 +17,7 @@ export interface Credentials {
   userId: string;
 }
 
-export interface TokenStore {
+export interface Keychain {
   read(): Promise<Credentials | null>;
   write(credentials: Credentials): Promise<void>;
   clear(): Promise<void>;

@@ -3,7 +3,7 @@ import { watchConnectivity } from '@/device/connectivity';
 import { watchForeground } from '@/device/foreground';
 import { watchOtherTabs } from '@/device/otherTabs';
 import { serverOrigin } from '@/device/serverOrigin';
-import { tokenStore } from '@/device/tokenStore';
+import { keychain } from '@/device/keychain';
 import { stores } from '@/stores/instance';
 import { createDevice } from './core/createDevice';
 import { TIMING } from './core/timing';
@@ -15,7 +15,7 @@ export const device = createDevice({
   client,
   origin: serverOrigin,
   transports: ['websocket'],
-  tokenStore,
+  keychain,
   watchConnectivity,
   watchForeground,
   watchOtherTabs,

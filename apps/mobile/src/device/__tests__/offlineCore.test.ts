@@ -4,7 +4,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { validate } from 'uuid';
 import { watchConnectivity } from '../connectivity';
 import { newId } from '../ids';
-import { tokenStore } from '../tokenStore';
+import { keychain } from '../keychain';
 
 it('makes ids that differ with no global crypto, as on Hermes', () => {
   const original = Object.getOwnPropertyDescriptor(globalThis, 'crypto');
@@ -21,14 +21,14 @@ it('makes ids that differ with no global crypto, as on Hermes', () => {
 
 it('keeps the token out of ordinary storage, and forgets it after a reinstall', async () => {
   const credentials = { token: 'secret-token', userId: 'someone' };
-  await tokenStore.write(credentials);
-  expect(await tokenStore.read()).toEqual(credentials);
+  await keychain.write(credentials);
+  expect(await keychain.read()).toEqual(credentials);
   expect(
     String(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())),
   ).not.toContain('secret-token');
 
   await AsyncStorage.clear();
-  expect(await tokenStore.read()).toBeNull();
+  expect(await keychain.read()).toBeNull();
 });
 
 it("switches NetInfo's own reachability requests off before it listens", () => {

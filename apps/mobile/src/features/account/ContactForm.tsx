@@ -1,13 +1,10 @@
 import type { CodeRequest, ServerInfo } from '@yvo/contract';
-import { textField } from '@yvo/rules';
+import { contactFields } from '@yvo/rules';
 import { TextField } from '@/components/ui/TextField';
 import { useForm } from '@/lib/useForm';
 
-// The server knows what a real email or phone looks like, and names the mistake.
-const FIELDS = { contact: textField({ max: 254 }) };
-
 export const useContactForm = (send: (request: CodeRequest) => Promise<void>) =>
-  useForm(FIELDS, { contact: '' }, send);
+  useForm(contactFields, { contact: '' }, send);
 
 interface Props {
   form: ReturnType<typeof useContactForm>;

@@ -1,24 +1,24 @@
 import { bearer, type Client } from '@/api/createClient';
-import type { Credentials, TokenStore } from '@/device/ports';
+import type { Credentials, Keychain } from '@/device/ports';
 import type { Stores } from '@/stores/core/createStores';
 import { createTurns } from '@/lib/inTurn';
 
 interface AccountParts {
   stores: Stores;
   client: Client;
-  tokenStore: TokenStore;
+  keychain: Keychain;
   /** Starts syncing as an account, and returns what stops it. */
   startSync(credentials: Credentials): () => void;
 }
 
 /** Who is signed in. Changes happen one at a time, and syncing stops before the token changes. */
 export function createAccount(parts: AccountParts) {
-  const { stores, client, tokenStore } = parts;
+  const { stores, client, keychain } = parts;
   const inTurn = createTurns();
   let current: (Credentials & { stopSync?: () => void }) | undefined;
 
   // A keystore that can no longer be read, as after a restore to a new phone, means signing in again.
-  const readStored = () => tokenStore.read().catch(() => null);
+  const readStored = () => keychain.read().catch(() => null);
 
   async function enter(credentials: Credentials) {
     await stores.openAccount(credentials.userId);
@@ -44,7 +44,7 @@ export function createAccount(parts: AccountParts) {
     // Another tab may have signed in since, and what is stored is then its own.
     const stored = await readStored();
     if (stored && stored.token !== token) return;
-    await tokenStore.clear();
+    await keychain.clear();
     await stores.eraseMirrors();
   }
 
@@ -74,7 +74,7 @@ export function createAccount(parts: AccountParts) {
     signIn: ({ token, userId }: Credentials) =>
       inTurn(async () => {
         if (current) await end(false);
-        await tokenStore.write({ token, userId });
+        await keychain.write({ token, userId });
         await enter({ token, userId });
       }),
 

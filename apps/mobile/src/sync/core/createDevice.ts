@@ -1,12 +1,7 @@
 import type { LiveEvents, PullView } from '@yvo/contract';
 import { idField } from '@yvo/rules';
 import type { Client } from '@/api/createClient';
-import type {
-  Credentials,
-  TokenStore,
-  Unsubscribe,
-  Watch,
-} from '@/device/ports';
+import type { Credentials, Keychain, Unsubscribe, Watch } from '@/device/ports';
 import type { Stores } from '@/stores/core/createStores';
 import type { MirrorName } from '@/stores/core/held';
 import { isErasable, isOutboxKey } from '@/stores/core/keys';
@@ -31,7 +26,7 @@ export interface DeviceOptions {
   client: Client;
   origin: string;
   transports: SocketTransports;
-  tokenStore: TokenStore;
+  keychain: Keychain;
   watchConnectivity: Watch<boolean>;
   watchForeground: Watch<boolean>;
   watchOtherTabs: Watch<string>;

@@ -1,9 +1,9 @@
 import type { CodeRequest, VerifyRequest } from '@yvo/contract';
-import { signInCodeField, textField } from '@yvo/rules';
+import { contactFields, signInCodeField } from '@yvo/rules';
 import { Rule } from '../../../common/dto';
 
 export class CodeDto implements CodeRequest {
-  @Rule(textField({ max: 254 }))
+  @Rule(contactFields.contact)
   contact!: string;
 }
 

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
-import type { Credentials, TokenStore } from './ports';
+import type { Credentials, Keychain } from './ports';
 
 const KEY = 'yvo.session';
 // The iOS keychain outlives an uninstall and this mark does not, so a new install starts signed out.
@@ -10,7 +10,7 @@ const options = {
   keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
 };
 
-export const tokenStore: TokenStore = {
+export const keychain: Keychain = {
   async read() {
     const [text, installed] = await Promise.all([
       SecureStore.getItemAsync(KEY, options),

@@ -1,9 +1,9 @@
-import type { Credentials, TokenStore } from './ports';
+import type { Credentials, Keychain } from './ports';
 
 const KEY = 'yvo.session';
 
 /** Browsers have no secure store. */
-export const tokenStore: TokenStore = {
+export const keychain: Keychain = {
   read: async () =>
     JSON.parse(localStorage.getItem(KEY) ?? 'null') as Credentials | null,
   write: async (credentials) =>
