@@ -26,7 +26,7 @@ const WORDS: Record<
   },
   redemption: {
     title: 'Rewards',
-    subtitle: 'When a code is used or refunded',
+    subtitle: 'When staff confirm one of your codes',
   },
 };
 
@@ -37,7 +37,7 @@ export function NotificationSwitches({ me }: { me: Me }) {
   return (
     <Group
       label="Notifications"
-      note="We always tell you if an event is cancelled or moved."
+      note="We always tell you if an event is cancelled or moved, or a code is refunded."
     >
       {types.map((type) => (
         <SettingSwitch
