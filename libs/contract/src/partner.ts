@@ -113,7 +113,7 @@ export type Venue = Pick<
 export interface RewardRedemption {
   id: string;
   /** Null once the account is deleted. */
-  member: Person | null;
+  member: Omit<Person, 'id'> | null;
   cost: number;
   status: RedemptionStatus;
   createdAt: IsoTime;

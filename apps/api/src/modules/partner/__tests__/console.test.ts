@@ -250,7 +250,6 @@ describe('rewards', () => {
         cost: 30,
         status: 'issued',
         member: {
-          id: member.id,
           handle: member.handle,
           displayName: member.displayName,
         },

@@ -63,9 +63,13 @@ export class OwnRewardsService {
   ): Promise<Page<RewardRedemption>> {
     await this.read(staff, rewardId);
     const { id, cost, status, createdAt, userId } = redemptions;
+    // Partner staff get a name and a handle, and no id.
+    const member = sql<
+      RewardRedemption['member']
+    >`${personOf(userId)}::jsonb - 'id'`;
     const { pastCursor, order } = timeOrder('newest', [createdAt, id], cursor);
     const rows = await this.db.orm
-      .select({ id, cost, status, createdAt, member: personOf(userId) })
+      .select({ id, cost, status, createdAt, member })
       .from(redemptions)
       .where(and(eq(redemptions.rewardId, rewardId), pastCursor))
       .orderBy(...order)
