@@ -101,3 +101,6 @@ export const typeScale = {
   },
 } as const;
 export type TypeVariant = keyof typeof typeScale;
+
+/** How far text follows the reader's text size. Titles start large, so they stop sooner and keep their words whole. */
+export const textGrowth = { most: 2, titles: 1.4 } as const;

@@ -11,7 +11,8 @@ const STYLE = {
   background: colors.card,
   color: colors.text,
   fontFamily: typeScale.large.fontFamily,
-  fontSize: typeScale.large.fontSize,
+  // Follows the browser's text size as far as a whole date and time still fit.
+  fontSize: 'min(1rem, 6vw)',
 } as const;
 
 export function DateTimeInput({ label, value, onChange }: DateTimeInputProps) {

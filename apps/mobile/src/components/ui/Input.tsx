@@ -1,6 +1,7 @@
 import { useState, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { colors } from '@/constants/tokens';
+import { colors, textGrowth } from '@/constants/tokens';
+import { atTextSize } from '@/device/textSize';
 import { inputStyles } from './FieldFrame';
 
 export interface InputProps extends TextInputProps {
@@ -23,7 +24,7 @@ export function Input({
       placeholderTextColor={colors.muted}
       selectionColor={colors.amber}
       keyboardAppearance="dark"
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={textGrowth.most}
       {...rest}
       onFocus={(event) => {
         setFocused(true);
@@ -33,13 +34,16 @@ export function Input({
         setFocused(false);
         onBlur?.(event);
       }}
-      style={[
-        inputStyles.box,
-        inputStyles.text,
-        focused && inputStyles.focused,
-        wrong && inputStyles.wrong,
-        style,
-      ]}
+      style={atTextSize(
+        [
+          inputStyles.box,
+          inputStyles.text,
+          focused && inputStyles.focused,
+          wrong && inputStyles.wrong,
+          style,
+        ],
+        textGrowth.most,
+      )}
     />
   );
 }

@@ -7,6 +7,7 @@ import { IconTile } from './IconTile';
 import { Inline } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useCramped } from './useCramped';
 
 export interface RowContentProps {
   title: string;
@@ -40,12 +41,17 @@ export function Row({
   ...content
 }: Props) {
   const spoken = [content.title, content.subtitle, value].filter(Boolean);
-  const style = [rowStyles.row, Boolean(actions) && styles.grow];
+  const cramped = useCramped();
+  const style = [
+    rowStyles.row,
+    Boolean(actions) && !cramped && styles.grow,
+    cramped && (value !== undefined || Boolean(right)) && styles.stacked,
+  ];
   const body = (
     <>
       <RowContent {...content} />
       {value !== undefined && (
-        <Text color={valueColor} strong style={styles.value}>
+        <Text color={valueColor} strong style={!cramped && styles.value}>
           {value}
         </Text>
       )}
@@ -66,13 +72,17 @@ export function Row({
   ) : (
     <View style={style}>{body}</View>
   );
-  return actions ? (
+  if (!actions) return row;
+  return cramped ? (
+    <View style={styles.aboveActions}>
+      {row}
+      <Inline wrap>{actions}</Inline>
+    </View>
+  ) : (
     <Inline>
       {row}
       {actions}
     </Inline>
-  ) : (
-    row
   );
 }
 
@@ -84,10 +94,11 @@ export function RowContent({
   accent,
   left,
 }: RowContentProps) {
+  const cramped = useCramped();
   return (
     <>
-      {icon ? <IconTile icon={icon} accent={accent} /> : left}
-      <View style={styles.grow}>
+      {icon ? !cramped && <IconTile icon={icon} accent={accent} /> : left}
+      <View style={[styles.grow, cramped && styles.wide]}>
         <Text color={titleColor} strong>
           {title}
         </Text>
@@ -113,5 +124,8 @@ export const rowStyles = StyleSheet.create({
 
 const styles = StyleSheet.create({
   grow: { flex: 1 },
+  stacked: { flexWrap: 'wrap', rowGap: space.xs },
+  wide: { minWidth: '70%' },
+  aboveActions: { paddingBottom: space.md },
   value: { maxWidth: '45%', textAlign: 'right' },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, space } from '@/constants/tokens';
+import { colors, space, textGrowth } from '@/constants/tokens';
 import type { Choice } from './ChoiceChips';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -25,7 +25,12 @@ export function SegmentedTabs<Value>({ tabs, value, onChange }: Props<Value>) {
             onPress={() => onChange(tab.value)}
             style={[styles.tab, selected && styles.selected]}
           >
-            <Text color={selected ? 'text' : 'muted'} strong center>
+            <Text
+              color={selected ? 'text' : 'muted'}
+              strong
+              center
+              maxFontSizeMultiplier={textGrowth.titles}
+            >
               {tab.label}
             </Text>
           </Touchable>

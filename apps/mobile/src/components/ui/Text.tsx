@@ -3,10 +3,12 @@ import { Text as NativeText, type TextProps } from 'react-native';
 import {
   fonts,
   inks,
+  textGrowth,
   typeScale,
   type Ink,
   type TypeVariant,
 } from '@/constants/tokens';
+import { atTextSize } from '@/device/textSize';
 
 interface Props extends TextProps {
   /** hero 48, title 28, heading 23, subheading 18, large 16, body 14, small 12, tiny 11, label 11 in capitals, code. */
@@ -18,6 +20,11 @@ interface Props extends TextProps {
 
 const InsideText = createContext(false);
 
+const growthOf = (variant: TypeVariant = 'body') =>
+  typeScale[variant].fontSize > typeScale.large.fontSize
+    ? textGrowth.titles
+    : textGrowth.most;
+
 /** Text inside other text keeps the outer size and colour unless it names its own. */
 export function Text({
   variant,
@@ -25,23 +32,28 @@ export function Text({
   strong,
   center,
   style,
+  maxFontSizeMultiplier,
   ...rest
 }: Props) {
   const nested = use(InsideText);
   const size = variant ?? (nested ? undefined : 'body');
   const ink = color ?? (nested ? undefined : 'text');
+  const most = maxFontSizeMultiplier ?? growthOf(variant);
   return (
     <InsideText value>
       <NativeText
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={size ? most : undefined}
         {...rest}
-        style={[
-          size && typeScale[size],
-          ink && { color: inks[ink] },
-          strong && { fontFamily: fonts.strong },
-          center && { textAlign: 'center' },
-          style,
-        ]}
+        style={atTextSize(
+          [
+            size && typeScale[size],
+            ink && { color: inks[ink] },
+            strong && { fontFamily: fonts.strong },
+            center && { textAlign: 'center' },
+            style,
+          ],
+          rest.allowFontScaling === false ? 1 : most,
+        )}
       />
     </InsideText>
   );

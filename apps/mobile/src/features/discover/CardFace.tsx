@@ -1,5 +1,5 @@
 import type { Opportunity } from '@yvo/contract';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Divider } from '@/components/ui/Divider';
 import { IconText } from '@/components/ui/IconText';
 import { PartnerName } from '@/components/ui/PartnerName';
@@ -7,6 +7,7 @@ import { TagPill } from '@/components/ui/Pill';
 import { Inline } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { colors, radii, space, typeScale } from '@/constants/tokens';
+import { useFontScale } from '@/device/textSize';
 import { InterestLine } from '@/features/opportunity/InterestLine';
 import { OpportunityCover } from '@/features/opportunity/OpportunityCover';
 import { ownTagsFirst } from '@/features/opportunity/standing';
@@ -63,7 +64,7 @@ interface Props {
 }
 
 export function CardFace({ opportunity, distance, now, size }: Props) {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const ownTags = useMe()?.interestTags ?? [];
   const fit = FITS.find(({ from }) => size.height / fontScale >= from) ?? LEAST;
   const small = fit.title === 'subheading';

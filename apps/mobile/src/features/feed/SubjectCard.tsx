@@ -16,6 +16,7 @@ import {
   type Accent,
   type Ink,
 } from '@/constants/tokens';
+import { useFontScale } from '@/device/textSize';
 import { setInterest } from '@/features/opportunity/setInterest';
 import { phaseOf } from '@/features/opportunity/standing';
 import { rewardLook } from '@/features/shop/rewardLook';
@@ -84,7 +85,8 @@ interface Props {
 
 /** The opportunity or reward of an event. */
 export function SubjectCard({ event, nowMs, mine }: Props) {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { title, detail, ink, icon, accent, link, joinable, chips } = subjectOf(
     event,
     nowMs,

@@ -31,6 +31,7 @@ export function TabScreen({ title, actions, children }: Props) {
           variant="title"
           numberOfLines={1}
           adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.1}
           style={styles.grow}
         >
           {title}

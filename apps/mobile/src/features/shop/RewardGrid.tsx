@@ -7,6 +7,7 @@ import { MoreRows } from '@/components/ui/MoreRows';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Inline } from '@/components/ui/Stack';
 import { radii, space } from '@/constants/tokens';
+import { useFontScale } from '@/device/textSize';
 import { UntilLoaded } from '@/features/shell/UntilLoaded';
 import { refresh } from '@/sync/pull';
 import { useOlderPages } from '@/sync/useOlderPages';
@@ -31,7 +32,8 @@ export function RewardGrid({
   onChoose: (rewardId: string) => void;
 }) {
   const pages = useOlderPages('rewards', listRewards);
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const perRow = width / fontScale < NARROWEST_PAIR ? 1 : 2;
   return (
     <List

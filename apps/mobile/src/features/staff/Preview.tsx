@@ -9,6 +9,7 @@ import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { radii } from '@/constants/tokens';
+import { useFontScale } from '@/device/textSize';
 import { openDirections } from '@/device/directions';
 import { CardFace } from '@/features/discover/CardFace';
 import { useDistance } from '@/features/opportunity/useDistance';
@@ -95,7 +96,8 @@ function OpportunityFace({
   content,
   interestCount,
 }: ShownOf<'opportunity'>) {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const height = CARD_HEIGHT * fontScale;
   return (
     <View style={{ height }}>
