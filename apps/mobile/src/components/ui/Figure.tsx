@@ -1,4 +1,4 @@
-import type { Ink } from '@/constants/tokens';
+import { textGrowth, type Ink } from '@/constants/tokens';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
@@ -15,7 +15,12 @@ export function Figure({ value, label, color }: Props) {
       <Text variant="heading" color={color} center>
         {value}
       </Text>
-      <Text variant="small" color="muted" center>
+      <Text
+        variant="small"
+        color="muted"
+        center
+        maxFontSizeMultiplier={textGrowth.titles}
+      >
         {label}
       </Text>
     </Stack>

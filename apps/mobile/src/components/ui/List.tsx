@@ -34,6 +34,7 @@ export function List<Item>({
   const clearance = useBottomClearance();
   return (
     <FlashList
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       onEndReachedThreshold={1}
       // New rows at the top should show, unless a list asks to keep its place.

@@ -4,6 +4,7 @@ import { radii, space, tint, type Accent } from '@/constants/tokens';
 import { Button, type ButtonProps } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useCramped } from './useCramped';
 
 interface Props {
   title?: string;
@@ -22,17 +23,19 @@ export function Notice({
   icon,
   action,
 }: Props) {
+  const cramped = useCramped();
   const alert = accent === 'red';
   return (
     <View
       role={alert ? 'alert' : undefined}
       style={[
         styles.notice,
+        !cramped && styles.sideBySide,
         { backgroundColor: tint(accent), borderColor: tint(accent, 0.3) },
       ]}
     >
       <Icon name={icon ?? (alert ? 'alert-circle' : 'info')} color={accent} />
-      <View style={styles.words}>
+      <View style={[styles.words, !cramped && styles.grow]}>
         {title ? <Text strong>{title}</Text> : null}
         <Text
           variant={title ? 'small' : 'body'}
@@ -41,21 +44,21 @@ export function Notice({
           {message}
         </Text>
       </View>
-      {action && <Button small {...action} style={styles.action} />}
+      {action && <Button small {...action} style={!cramped && styles.action} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   notice: {
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: 10,
     paddingHorizontal: 14,
     paddingVertical: space.sm,
     borderRadius: radii.control,
     borderWidth: 1,
   },
-  words: { flex: 1, paddingVertical: space.xs },
+  sideBySide: { flexDirection: 'row', alignItems: 'center' },
+  grow: { flex: 1 },
+  words: { paddingVertical: space.xs },
   action: { maxWidth: '45%', marginRight: -6 },
 });

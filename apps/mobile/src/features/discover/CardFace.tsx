@@ -6,6 +6,7 @@ import { PartnerName } from '@/components/ui/PartnerName';
 import { TagPill } from '@/components/ui/Pill';
 import { Inline } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useCramped } from '@/components/ui/useCramped';
 import { colors, radii, space, typeScale } from '@/constants/tokens';
 import { useFontScale } from '@/device/textSize';
 import { InterestLine } from '@/features/opportunity/InterestLine';
@@ -65,6 +66,7 @@ interface Props {
 
 export function CardFace({ opportunity, distance, now, size }: Props) {
   const fontScale = useFontScale();
+  const cramped = useCramped();
   const ownTags = useMe()?.interestTags ?? [];
   const fit = FITS.find(({ from }) => size.height / fontScale >= from) ?? LEAST;
   const small = fit.title === 'subheading';
@@ -88,7 +90,7 @@ export function CardFace({ opportunity, distance, now, size }: Props) {
           {opportunity.title}
         </Text>
         <PartnerName partner={opportunity.partner} />
-        <Inline wrap={fit.tags} style={styles.facts}>
+        <Inline wrap={fit.tags || cramped} style={styles.facts}>
           <IconText icon="clock" numberOfLines={fit.tags ? 2 : 1}>
             {formatVenueTime(opportunity, now)}
           </IconText>

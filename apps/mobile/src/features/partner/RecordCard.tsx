@@ -3,6 +3,7 @@ import { Card } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Pill';
 import { Inline, Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useCramped } from '@/components/ui/useCramped';
 import { remarkOn, STATUS_LOOKS, type Standing } from './standing';
 
 interface Props {
@@ -19,6 +20,7 @@ export function RecordCard({ record, summary, to }: Props) {
     (remark.accent === 'red'
       ? `${remark.title}: ${remark.message}`
       : remark.title);
+  const cramped = useCramped();
   return (
     <Card
       label={[record.title, look.label, summary, said]
@@ -27,8 +29,8 @@ export function RecordCard({ record, summary, to }: Props) {
       onPress={() => router.push(to)}
     >
       <Stack gap="xs">
-        <Inline between>
-          <Stack grow>
+        <Inline between wrap={cramped}>
+          <Stack grow={!cramped} style={cramped && { width: '100%' }}>
             <Text strong>{record.title}</Text>
           </Stack>
           <Pill {...look} />

@@ -7,6 +7,7 @@ import { BottomClearance } from '@/components/ui/bottomClearance';
 import { IconButton } from '@/components/ui/IconButton';
 import { Inline } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useCramped } from '@/components/ui/useCramped';
 import { colors, sizes, space } from '@/constants/tokens';
 import { NearbyBanner } from '@/features/check-in/NearbyBanner';
 import { useUnreadCount } from '@/stores/notifications';
@@ -23,6 +24,7 @@ interface Props {
 
 export function TabScreen({ title, actions, children }: Props) {
   const insets = useSafeAreaInsets();
+  const cramped = useCramped();
   return (
     <View role="main" style={[styles.screen, { paddingTop: insets.top }]}>
       <Inline style={styles.header}>
@@ -31,7 +33,7 @@ export function TabScreen({ title, actions, children }: Props) {
           variant="title"
           numberOfLines={1}
           adjustsFontSizeToFit
-          maxFontSizeMultiplier={1.1}
+          maxFontSizeMultiplier={cramped ? 1 : undefined}
           style={styles.grow}
         >
           {title}
