@@ -1,19 +1,27 @@
-import type { Page } from '@yvo/contract';
-
-type Read = <Body>(path: string) => Promise<Body>;
+import type { Page, PullReply } from '@yvo/contract';
+import type { Agent } from 'supertest';
 
 /** Finds the id that a route's `[id]` stands for, in the demo's sample data. */
-type FindId = (read: Read) => Promise<string | undefined>;
+type FindId = (api: Agent) => Promise<string | undefined>;
 
 /** Route files under `apps/mobile/app`, each with how to find its id if it takes one. */
 export type Screens = Record<string, FindId | null>;
 
 const firstOf =
   (path: string): FindId =>
-  async (read) =>
-    (await read<Page<{ id: string }>>(path)).items[0]?.id;
+  async (api) =>
+    ((await api.get(path).expect(200)).body as Page<{ id: string }>).items[0]
+      ?.id;
 
-const opportunity = firstOf('/discover');
+const checkIn: FindId = async (api) => {
+  const reply = await api
+    .post('/pull')
+    .send({ collections: { checkIns: {} } })
+    .expect(200);
+  const first = (reply.body as PullReply).updates.checkIns?.rows[0];
+  return typeof first === 'object' ? first.row.id : undefined;
+};
+
 const ownOpportunity = firstOf('/partner/opportunities');
 const ownReward = firstOf('/partner/rewards');
 const ownPathway = firstOf('/partner/pathways');
@@ -28,8 +36,8 @@ export const SCREENS = {
     '(tabs)/feed': null,
     '(tabs)/shop': null,
     '(tabs)/me': null,
-    '(app)/opportunity/[id]': opportunity,
-    '(app)/check-in/[id]': opportunity,
+    '(app)/opportunity/[id]': firstOf('/discover'),
+    '(app)/check-in/[id]': checkIn,
     '(app)/chips': null,
     '(app)/redemption/[id]': firstOf('/redemptions'),
     '(app)/friends/index': null,

@@ -86,8 +86,6 @@ for (const percent of [100, 200])
           .send({ contact: `${account}@example.org`, code: '123456' })
           .expect(200);
         const { token, userId } = verified.body as VerifyReply;
-        const read = async <Body>(path: string) =>
-          (await call(demo, { token }).get(path).expect(200)).body as Body;
         const phone = await openDemo({
           as: { id: userId, token },
           viewport: SMALL_SCREEN,
@@ -98,7 +96,7 @@ for (const percent of [100, 200])
 
         for (const [route, findId] of Object.entries(screens))
           await test.step(route, async () => {
-            const id = findId ? await findId(read) : '';
+            const id = findId ? await findId(call(demo, { token })) : '';
             expect(id, 'an id in the sample data').toBeDefined();
             await phone.page.goto(pathOf(route, id));
             await expectToHold(phone, `${percent} ${route}`);
