@@ -2,7 +2,10 @@
 create function store_cards(ids uuid[]) returns void language sql as $$
   insert into opportunity_cards (id, opening)
   select card.id, left(row_to_json(card)::text, -1) from (
-    select o.id, o.title, o.description, o.tags, o.lat, o.lng, o.address, o.time_zone as "timeZone",
+    select o.id, o.title,
+      -- A reason on a cancelled one is a moderator's take-down, and its text may be what was unsafe.
+      case when o.status = 'cancelled' and o.reject_reason is not null then '' else o.description end as description,
+      o.tags, o.lat, o.lng, o.address, o.time_zone as "timeZone",
       to_char(o.start_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "startAt",
       to_char(o.end_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "endAt",
       o.check_in_radius_m as "checkInRadiusM", o.chip_value as "chipValue", o.capacity,

@@ -99,7 +99,7 @@ test('a second start doubles nothing, and brings back a deleted account', async 
   await api
     .as(await signIn('child'))
     .delete('/me')
-    .expect(204);
+    .expect(200);
   await fill(CHICAGO);
   const titles = (await stackOf('member')).map(({ title }) => title);
   expect(titles).toEqual([...new Set(titles)]);

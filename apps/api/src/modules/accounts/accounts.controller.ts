@@ -33,8 +33,7 @@ export class AccountsController {
   }
 
   @Delete('me')
-  @HttpCode(204)
-  delete(@Caller() { id }: Account): Promise<void> {
+  delete(@Caller() { id }: Account): Promise<Me> {
     return this.deletion.delete(id);
   }
 

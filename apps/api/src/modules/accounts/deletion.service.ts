@@ -1,4 +1,5 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import type { Me } from '@yvo/contract';
 import { DAY_MS, HOUR_MS } from '@yvo/rules';
 import { and, eq, isNull, lt, or } from 'drizzle-orm';
 import { Clock } from '../../common/clock';
@@ -17,6 +18,7 @@ import { DecisionLog } from '../decisions/decision-log';
 import { Jobs } from '../jobs/jobs';
 import { RedemptionsService } from '../redemptions/redemptions.service';
 import { SwipesService } from '../swipes/swipes.service';
+import { readMe } from './read-me';
 
 // Two days short of the promised 30, so that an outage does not break the promise.
 const ERASE_AFTER_MS = 28 * DAY_MS;
@@ -39,17 +41,19 @@ export class DeletionService implements OnModuleInit {
   }
 
   /** Hides the member at once. Reports about them stay for moderators until erasure. */
-  delete(userId: string): Promise<void> {
+  delete(userId: string): Promise<Me> {
     return this.db.transaction(async (tx) => {
       await lockActingMember(tx, userId);
       await this.redemptions.cancelUnused(tx, userId);
       await this.swipes.withdrawAll(tx, userId);
+      const me = await readMe(tx, userId, this.clock.now());
       await tx.orm
         .update(users)
         .set({ deletedAt: this.clock.iso(), authId: null })
         .where(eq(users.id, userId));
       await this.sessions.endAll(tx, userId);
       await this.social.hide(tx, userId);
+      return me;
     });
   }
 

@@ -68,7 +68,8 @@ test('deletion hides the member, ends their sessions, withdraws their interests 
   expect((await api.as(friend).get('/feed')).body.items).toHaveLength(3);
   const closed = once(link.socket, 'disconnect');
 
-  await api.as(member).delete('/me').expect(204);
+  const { body } = await api.as(member).delete('/me').expect(200);
+  expect(body).toMatchObject({ id: member.id, balance: 60 });
 
   await closed;
   await api.as(member).get('/me').expect(401);
@@ -102,7 +103,7 @@ test('signing in again starts an empty account, and the handle is free only afte
     interestTags: [],
   };
   await api.as(again).put('/me/profile').send(profile).expect(409);
-  await api.as(again).delete('/me').expect(204);
+  await api.as(again).delete('/me').expect(200);
 
   api.clock.advance(29 * DAY_MS);
   await api.runJobs();
