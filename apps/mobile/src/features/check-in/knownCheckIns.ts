@@ -8,6 +8,9 @@ import type {
 
 export type AttendanceItem = CheckInItem | ClaimItem;
 
+export const isAttendanceItem = (item: SyncItem): item is AttendanceItem =>
+  item.kind === 'checkin' || item.kind === 'claim';
+
 export interface KnownCheckIn extends CheckIn {
   /** Still only on this device. */
   unsynced?: boolean;
@@ -40,8 +43,7 @@ export function knownCheckIns(
   opportunities: readonly Opportunity[],
 ): readonly KnownCheckIn[] {
   const unsynced = items.flatMap((item) =>
-    (item.kind === 'checkin' || item.kind === 'claim') &&
-    !mirrored.some(({ id }) => id === item.id)
+    isAttendanceItem(item) && !mirrored.some(({ id }) => id === item.id)
       ? asUnsynced(
           item,
           opportunities.find(({ id }) => id === item.opportunityId),

@@ -1,7 +1,7 @@
 import { coarsen } from '@yvo/rules';
 import { useEffect, useState } from 'react';
 import { useFix, useLocationAccess, useRoughPosition } from '@/device/location';
-import { useNow } from '@/stores/clock';
+import { useFromNow } from '@/stores/clock';
 import { useCollection } from '@/stores/mirror';
 import { setView } from '@/sync/pull';
 import {
@@ -30,10 +30,10 @@ function useMirrorAroundHere() {
 /** What the member can check in to right here, soonest start first. The position is watched only while a window is open. */
 export function useNearby() {
   useMirrorAroundHere();
-  const open = openForCheckIn(
-    useCollection('opportunities'),
-    useViewer(),
-    useNow(WINDOW_TICK_MS),
+  const opportunities = useCollection('opportunities');
+  const viewer = useViewer();
+  const open = useFromNow(WINDOW_TICK_MS, (time) =>
+    openForCheckIn(opportunities, viewer, time),
   );
   const fix = useFix(open.length > 0);
   const [last, setLast] = useState({ fix, presence: NOWHERE });

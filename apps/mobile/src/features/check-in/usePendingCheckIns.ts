@@ -1,7 +1,8 @@
 import { useCollection } from '@/stores/mirror';
-import { useOutboxItems } from '@/stores/outbox';
+import { useFromOutbox } from '@/stores/outbox';
 import {
   bestAttempts,
+  isAttendanceItem,
   knownCheckIns,
   standsAsCheckedIn,
 } from './knownCheckIns';
@@ -9,7 +10,7 @@ import {
 export const useKnownCheckIns = () =>
   knownCheckIns(
     useCollection('checkIns'),
-    useOutboxItems(),
+    useFromOutbox((items) => items.filter(isAttendanceItem)),
     useCollection('opportunities'),
   );
 

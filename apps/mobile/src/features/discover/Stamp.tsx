@@ -4,6 +4,7 @@ import Animated, {
   Extrapolation,
   interpolate,
   useAnimatedStyle,
+  useDerivedValue,
   type SharedValue,
 } from 'react-native-reanimated';
 import { Text } from '@/components/ui/Text';
@@ -26,13 +27,17 @@ interface Props {
 export function Stamp({ direction, x, threshold }: Props) {
   const { word, ink, place } = LOOKS[direction];
   const side = sideOf(direction);
-  const pressing = useAnimatedStyle(() => {
-    const share = interpolate(
+  // Derived first, so that a stamp that is hidden or solid is not restyled on every frame.
+  const pressed = useDerivedValue(() =>
+    interpolate(
       x.get() * side,
       [threshold * 0.15, threshold],
       [0, 1],
       Extrapolation.CLAMP,
-    );
+    ),
+  );
+  const pressing = useAnimatedStyle(() => {
+    const share = pressed.get();
     return {
       opacity: share,
       transform: [{ rotate: `${-12 * side}deg` }, { scale: 1.2 - 0.2 * share }],

@@ -1,5 +1,6 @@
 import { links } from '@yvo/contract';
 import { router } from 'expo-router';
+import { useDeferredValue } from 'react';
 import {
   Platform,
   StyleSheet,
@@ -41,12 +42,13 @@ export function SwipeCard({ card, table, now }: Props) {
   const { pan, style, x, threshold, dragged } = useCardMotion(card, table);
   const distance = useDistance(opportunity);
   const onTop = depth === 0 && !leaving;
+  // The third card is out of sight, so React may draw it a little at a time between frames.
+  const drawn = useDeferredValue(true, false) || depth < 2;
   const { id, tags } = opportunity;
   const open = () => router.navigate(links.opportunity(id));
 
   const tap = Gesture.Tap()
     .withTestId(`tap ${id}`)
-    .enabled(!OPENS_ON_CLICK)
     .runOnJS(true)
     .onEnd((_touch, completed) => completed && open());
 
@@ -62,7 +64,7 @@ export function SwipeCard({ card, table, now }: Props) {
   }
 
   return (
-    <GestureDetector gesture={Gesture.Race(pan, tap)}>
+    <GestureDetector gesture={OPENS_ON_CLICK ? pan : Gesture.Race(pan, tap)}>
       <Animated.View
         accessible={onTop}
         role="button"
@@ -78,14 +80,18 @@ export function SwipeCard({ card, table, now }: Props) {
         {...(OPENS_ON_CLICK && { onClick })}
         style={[styles.card, ownLayer, !onTop && styles.untouchable, style]}
       >
-        <CardFace
-          opportunity={opportunity}
-          distance={distance}
-          now={now}
-          size={size}
-        />
-        <Stamp direction="interest" x={x} threshold={threshold} />
-        <Stamp direction="pass" x={x} threshold={threshold} />
+        {drawn && (
+          <>
+            <CardFace
+              opportunity={opportunity}
+              distance={distance}
+              now={now}
+              size={size}
+            />
+            <Stamp direction="interest" x={x} threshold={threshold} />
+            <Stamp direction="pass" x={x} threshold={threshold} />
+          </>
+        )}
       </Animated.View>
     </GestureDetector>
   );

@@ -124,11 +124,13 @@ export function createDealer() {
     const before = hand.getState();
     const place = (id: string, at: Omit<DealtCard, 'opportunity'>) => {
       const known = before.cards.find((card) => card.opportunity.id === id);
-      const opportunity = rowOf(id, readOpportunities());
-      if (!opportunity) {
+      const row = rowOf(id, readOpportunities());
+      if (!row) {
         leaving.delete(id);
         return [];
       }
+      // A card in flight is not drawn again when its swipe is saved.
+      const opportunity = at.leaving && known ? known.opportunity : row;
       const card = { ...at, opportunity };
       return known && shallow(known, card) ? known : card;
     };

@@ -37,7 +37,7 @@ const SLOWEST_THROW = 1400;
 export interface Table {
   dealer: Dealer;
   size: Size;
-  /** From 0 to 1 as the top card is pulled aside. The cards beneath rise with it. */
+  /** From 0 to 1 as the top card is pulled aside. The card beneath rises with it. */
   pull: SharedValue<number>;
 }
 
@@ -55,7 +55,10 @@ function flyTo(
 
 /** One card's drag, flight and rise. All of it runs on the UI thread, and only the outcome reaches the dealer. */
 export function useCardMotion(card: DealtCard, { dealer, size, pull }: Table) {
-  const { depth: restDepth, leaving, returning } = card;
+  const { leaving, returning } = card;
+  // Deeper cards hide exactly behind the second.
+  const restDepth = Math.min(card.depth, 1);
+  const second = card.depth === 1;
   const { id } = card.opportunity;
   const { hold, release, swipe, landed } = dealer;
   const { width, height } = size;
@@ -144,7 +147,7 @@ export function useCardMotion(card: DealtCard, { dealer, size, pull }: Table) {
   useAnimatedReaction(
     () => pull.get(),
     (share, before) => {
-      if (restDepth > 0 && before !== null && share !== before)
+      if (second && before !== null && share !== before)
         depth.set(restDepth - share);
     },
   );
@@ -152,7 +155,7 @@ export function useCardMotion(card: DealtCard, { dealer, size, pull }: Table) {
   useLayoutEffect(() => {
     depth.set(withTiming(restDepth, RISE));
     if (restDepth > 0) motion.set('placed');
-  }, [depth, motion, restDepth]);
+  }, [depth, motion, restDepth, second]);
 
   useLayoutEffect(() => {
     if (leaving && motion.get() === 'thrown') return;
@@ -168,8 +171,7 @@ export function useCardMotion(card: DealtCard, { dealer, size, pull }: Table) {
 
   const style = useAnimatedStyle(() => {
     const pivot = grab.get();
-    // Deeper cards hide exactly behind the second.
-    const sunk = Math.min(depth.get(), 1);
+    const sunk = depth.get();
     const shrink = sunk * SHRINK_PER_DEPTH;
     return {
       transform: [

@@ -3,6 +3,7 @@ import { MINUTE_MS } from '@yvo/rules';
 import type { ComponentProps } from 'react';
 import { GroupLabel } from '@/components/ui/GroupLabel';
 import { List } from '@/components/ui/List';
+import { phaseOf, takesInterest } from '@/features/opportunity/standing';
 import { useNow } from '@/stores/clock';
 import { useOpportunities } from '@/stores/opportunities';
 import { useOutboxItems } from '@/stores/outbox';
@@ -17,9 +18,17 @@ type Props = Omit<
 };
 
 const keyOf = (row: FeedRow) => row.key;
-const typeOf = (row: FeedRow) =>
-  row.type === 'day' ? 'day' : row.item.event.type;
 const KEEP_PLACE = { disabled: false };
+
+/** Rows of one type have the same parts, so recycling one mounts nothing. */
+function typeOf(row: FeedRow, nowMs: number) {
+  if (row.type === 'day') return 'day';
+  const { event } = row.item;
+  if (event.type !== 'interested') return event.type;
+  return takesInterest(phaseOf(event.opportunity, nowMs))
+    ? 'joinable'
+    : 'closed';
+}
 
 /** Events as folded rows under day headings. */
 export function StoryList({ events, ...list }: Props) {
@@ -30,7 +39,7 @@ export function StoryList({ events, ...list }: Props) {
       {...list}
       data={selectRows(events, nowMs)}
       keyExtractor={keyOf}
-      getItemType={typeOf}
+      getItemType={(row) => typeOf(row, nowMs)}
       maintainVisibleContentPosition={KEEP_PLACE}
       renderItem={({ item: row }) =>
         row.type === 'day' ? (

@@ -5,7 +5,7 @@ import type { PushMessage } from '@/device/pushGateway';
 import { now, useClockOffset } from '@/stores/clock';
 import { readCollection, useLoaded, useMe } from '@/stores/mirror';
 import { useUnreadCount } from '@/stores/notifications';
-import { useOpportunities } from '@/stores/opportunities';
+import { readOpportunities, watchOpportunities } from '@/stores/opportunities';
 import { watchedResults } from '@/stores/outbox';
 import { useSession } from '@/stores/session';
 import { onLive } from '@/sync/live';
@@ -78,18 +78,29 @@ function ForMember() {
 
   const me = useMe();
   const loaded = useLoaded('opportunities');
-  const opportunities = useOpportunities();
   const offsetMs = useClockOffset();
   // iOS refuses to schedule without permission, so granting it must schedule again.
   const permission = usePushPermission();
   useEffect(() => {
     if (!me || !loaded) return;
-    const timer = setTimeout(() => {
-      const due = remindersToSchedule(opportunities, me, now(), offsetMs);
-      attempt(push.schedule(due));
-    }, SCHEDULE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [me, loaded, opportunities, offsetMs, permission]);
+    let rows = readOpportunities();
+    const scheduleSoon = () =>
+      setTimeout(() => {
+        attempt(push.schedule(remindersToSchedule(rows, me, now(), offsetMs)));
+      }, SCHEDULE_DELAY_MS);
+    let timer = scheduleSoon();
+    // Watched outside React, so that a swipe costs no render here.
+    const stopWatching = watchOpportunities(() => {
+      if (rows === readOpportunities()) return;
+      rows = readOpportunities();
+      clearTimeout(timer);
+      timer = scheduleSoon();
+    });
+    return () => {
+      stopWatching();
+      clearTimeout(timer);
+    };
+  }, [me, loaded, offsetMs, permission]);
 
   return null;
 }

@@ -5,11 +5,11 @@ import { Text } from '@/components/ui/Text';
 import { colors, space } from '@/constants/tokens';
 import { plural } from '@/lib/format';
 import { useOnline } from '@/stores/connection';
-import { useOutboxItems } from '@/stores/outbox';
+import { useFromOutbox } from '@/stores/outbox';
 
 export function OfflineStrip() {
   const online = useOnline();
-  const waiting = useOutboxItems().length;
+  const waiting = useFromOutbox((items) => (online ? 0 : items.length));
   if (online) return null;
   return (
     <Inline role="status" aria-live="polite" style={styles.strip}>
