@@ -125,6 +125,8 @@ test('acceptance check 3: a card with 3 interests shows 3 and never "Be the firs
     await openTab(phone, 'Discover');
     await press(phone, 'Undo last swipe');
     await expect(topCard(phone)).toContainText('3 interested');
+    // Waits for the card to fly back in, or the next finger would miss it.
+    await topCard(phone).hover();
   }
   await openTab(phone, 'Calendar');
   await expect(page.getByText('Nothing planned yet')).toBeVisible();
