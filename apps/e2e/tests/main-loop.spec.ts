@@ -53,7 +53,7 @@ test('in the demo a newcomer swipes, checks in and redeems, and a friend sees al
 
   await test.step('redeem', async () => {
     await page.goto('/shop');
-    await rewardCard(page, 'Fruit smoothie drink').click();
+    await rewardCard(page, 'Arcade game token').click();
     await press(newcomer, 'Redeem for 15 chips');
     await expect(qrOn(page)).toBeVisible();
     await seenByFriend(/Robin.* redeemed/);
