@@ -113,6 +113,8 @@ export const DECISION_ACTIONS = [
   'lapsed',
   'opportunity_cancelled',
   'opportunity_taken_down',
+  'reward_taken_down',
+  'pathway_taken_down',
   'reward_restocked',
   'reward_paused',
   'reward_resumed',

@@ -57,10 +57,13 @@ export interface VettedContent {
 }
 
 export type VettedKind = keyof VettedContent;
+
+/** What partners offer to members. */
+export const LISTING_KINDS = ['opportunity', 'reward', 'pathway'] as const;
+export type ListingKind = (typeof LISTING_KINDS)[number];
+
 export const VETTED_KINDS = [
-  'opportunity',
-  'reward',
-  'pathway',
+  ...LISTING_KINDS,
   'partner',
 ] as const satisfies readonly VettedKind[];
 

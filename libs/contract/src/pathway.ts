@@ -2,7 +2,12 @@ import type { PartnerSummary } from './account';
 import type { IsoTime } from './common';
 import type { Tag } from './tags';
 
-export const PATHWAY_STATUSES = ['pending', 'live', 'rejected'] as const;
+export const PATHWAY_STATUSES = [
+  'pending',
+  'live',
+  'rejected',
+  'cancelled',
+] as const;
 export type PathwayStatus = (typeof PATHWAY_STATUSES)[number];
 
 export const TASK_KINDS = ['manual', 'checkin'] as const;

@@ -6,6 +6,7 @@ export const REWARD_STATUSES = [
   'live',
   'paused',
   'rejected',
+  'cancelled',
 ] as const;
 export type RewardStatus = (typeof REWARD_STATUSES)[number];
 

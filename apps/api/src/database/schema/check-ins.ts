@@ -70,6 +70,9 @@ export const checkIns = pgTable(
       .on(table.capturedAt)
       .where(sql`${table.lat} is not null`),
     index('check_ins_by_user').on(table.userId, table.capturedAt),
+    index('check_ins_unpaid')
+      .on(table.userId, table.capturedAt)
+      .where(sql`${table.status} <> 'accepted'`),
     index('check_ins_by_opportunity').on(
       table.opportunityId,
       table.capturedAt,

@@ -12,7 +12,7 @@ import {
 import { instant, oneOf, primaryId } from '../columns';
 import { users } from './accounts';
 
-/** Append-only. A trigger fills `position` and `balanceAfter` and moves the member's balance. */
+/** Append-only, but that a take-down blanks `title`. A trigger fills `position` and `balanceAfter` and moves the member's balance. */
 export const chipLedger = pgTable(
   'chip_ledger',
   {

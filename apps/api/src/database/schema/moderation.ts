@@ -1,6 +1,7 @@
 import {
   DECISION_ACTIONS,
   IMAGE_TYPES,
+  LISTING_KINDS,
   REPORT_STATUSES,
   SUBMISSION_STATES,
   VETTED_KINDS,
@@ -73,6 +74,20 @@ export const submissions = pgTable(
       .on(table.submittedAt, table.subjectId)
       .where(sql`${table.state} = 'waiting'`),
   ],
+);
+
+/** A take-down blanks the listing's own rows, so that no member's query can show them. Staff read the original here. */
+export const takeDowns = pgTable(
+  'take_downs',
+  {
+    subjectId: uuid().primaryKey(),
+    kind: text({ enum: LISTING_KINDS }).notNull(),
+    content: json().notNull(),
+    /** Its codes are refunded and its words have left members' histories. */
+    swept: boolean().notNull().default(false),
+    createdAt: instant().notNull(),
+  },
+  (table) => [oneOf('take_downs_kind', table.kind, LISTING_KINDS)],
 );
 
 /** The bytes under an id never change, so what was vetted is what members get. */

@@ -42,6 +42,19 @@ export const rewards = pgTable(
   ],
 );
 
+/** A restock's device-made id, so that a repeated one counts once. */
+export const restocks = pgTable(
+  'restocks',
+  {
+    rewardId: uuid()
+      .notNull()
+      .references(() => rewards.id),
+    id: uuid().notNull(),
+    quantity: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.rewardId, table.id] })],
+);
+
 /** Triggers move the reward's stock, and allow only issued → fulfilled and issued → cancelled. */
 export const redemptions = pgTable(
   'redemptions',

@@ -17,6 +17,8 @@ const ACTION_NAMES: Record<DecisionAction, string> = {
   lapsed: 'Lapsed unread',
   opportunity_cancelled: 'Cancelled',
   opportunity_taken_down: 'Taken down',
+  reward_taken_down: 'Reward taken down',
+  pathway_taken_down: 'Pathway taken down',
   reward_restocked: 'Restocked',
   reward_paused: 'Paused',
   reward_resumed: 'Resumed',
