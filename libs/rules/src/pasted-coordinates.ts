@@ -16,19 +16,22 @@ const link = (pattern: string) =>
 
 /** Google's place, OpenStreetMap's marker, Apple's and Google's parameters, Google's search path, and `geo:`. */
 const PIN_LINKS = [
-  link('.*!3d%!4d%'),
+  link('^(?!.*/maps/dir/).*!3d%!4d%'),
   link('[?&]mlat=%&mlon=%'),
   link(
-    '[?&](?:ll|coordinate|q|query|daddr|destination)=(?:loc:)?%,[ +]*%(?:$|[^\\d.])',
+    '[?&](?:coordinate|q|query|daddr|destination)=(?:loc:)?%,[ +]*%(?:$|[^\\d.])',
   ),
+  // To Google, `ll` is only the middle of the map.
+  link('^https?://maps\\.apple\\.com/.*[?&]ll=%,[ +]*%'),
   link('/maps/(?:place|search)/%,[ +]*%'),
-  link('^geo:(?!0,0)%,%'),
+  link('^geo:(?![0.]+,[0.]+(?:$|[^\\d.]))%,%'),
 ];
-const GOOGLE_VIEW = link('/@%,%,%z');
-const OSM_VIEW = link('#map=%/%/%');
+// Only a bare map. Beside a place's panel its middle is some 200 m off, and under a route it is half-way along.
+const GOOGLE_VIEW = link('/maps/@%,%,%z');
+const OSM_VIEW = link('^(?!.*/directions).*#map=%/%/%');
 
 function fromLink(address: string): number[] | null {
-  const text = address.replace(/%(2C|20|21|3A)/gi, decodeURIComponent);
+  const text = address.replace(/%(2C|2F|20|21|3A|3D)/gi, decodeURIComponent);
   const numbers = (pattern: RegExp) => pattern.exec(text)?.slice(1).map(Number);
   const pin = PIN_LINKS.map(numbers).find(Boolean);
   if (pin) return pin;

@@ -34,6 +34,10 @@ describe('pasted coordinates', () => {
     'Dropped pin\nhttps://maps.google.com/?q=41.8827,-87.6233',
     'https://maps.apple.com/?address=201%20E%20Randolph&ll=41.8827,-87.6233&q=100%25%20Club',
     'https://maps.apple.com/place?coordinate=41.8827%2C-87.6233&name=Marked%20Location',
+    'https://maps.google.com/maps?ll=41.8,-87.7&q=41.8827,-87.6233',
+    'https://maps.apple.com/?daddr=41.8827,-87.6233',
+    'geo:0,0?q=41.8827,%20-87.6233(Cloud%20Gate)',
+    'https://www.openstreetmap.org/#map%3D19%2F41.8827%2F-87.6233',
     'https://www.openstreetmap.org/?mlat=41.8827&mlon=-87.6233#map=11/41.8/-87.7',
     'https://www.openstreetmap.org/#map=19/41.882700/-87.623300',
   ])('%j', (pasted) => {
@@ -65,7 +69,17 @@ describe('pasted coordinates', () => {
       'https://www.openstreetmap.org/#map=11/41.88/-87.63',
       "doesn't hold a pin",
     ],
-    ['geo:0,0?q=Chicago', "doesn't hold a pin"],
+    ...[
+      'geo:0,0?q=Chicago',
+      'geo:0.0,0.0?q=Chicago',
+      'https://www.google.com/maps/place/Cloud+Gate/@41.8827,-87.6259,17z',
+      'https://www.google.com/maps/search/library/@41.88,-87.63,17z',
+      'https://www.google.com/maps/dir/Home/Park/@41.88,-87.63,17z',
+      'https://www.google.com/maps/dir/Home/Park/data=!8m2!3d41.88!4d-87.63!1m0',
+      'https://maps.google.com/maps?q=library&ll=41.88,-87.63&z=11',
+      'https://maps.apple.com/?q=library&sll=41.88,-87.63',
+      'https://www.openstreetmap.org/directions?route=41.8%2C-87.6%3B41.9%2C-87.7#map=17/41.85/-87.65',
+    ].map((link) => [link, "doesn't hold a pin"]),
   ])('refusal %#', (pasted, why) => {
     expect(read(pasted)).toEqual({ error: expect.stringContaining(why) });
   });
