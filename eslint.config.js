@@ -69,6 +69,46 @@ const COLOUR_LITERALS = ['Literal[value', 'TemplateElement[value.raw'].map(
   }),
 );
 
+// These compile, and work in Jest and in a browser.
+const NOT_ON_A_PHONE = {
+  'no-restricted-globals': [
+    'error',
+    ...[
+      'Buffer',
+      'crypto',
+      'document',
+      'indexedDB',
+      'localStorage',
+      'location',
+      'navigator',
+      'sessionStorage',
+      'window',
+    ].map((name) => ({
+      name,
+      message: 'A phone lacks it, or most of it. Use src/device.',
+    })),
+    {
+      name: 'Intl',
+      message:
+        'Hermes has little of Intl, and that differs between iOS and Android. Use wallClock or lib/format.',
+    },
+  ],
+  'no-restricted-properties': [
+    'error',
+    {
+      property: 'localeCompare',
+      message:
+        'Hermes builds a native collator for each call. Use compareText.',
+    },
+    ...['toLocaleString', 'toLocaleDateString', 'toLocaleTimeString'].map(
+      (property) => ({
+        property,
+        message: 'It differs from phone to phone. Use lib/format.',
+      }),
+    ),
+  ],
+};
+
 module.exports = defineConfig(
   globalIgnores([
     '**/dist',
@@ -162,6 +202,11 @@ module.exports = defineConfig(
         },
       ],
     },
+  },
+  {
+    files: [`${APP}/{app,src}/**`, 'libs/{contract,rules}/src/**'],
+    ignores: [...TESTS, '**/*.web.{ts,tsx}'],
+    rules: NOT_ON_A_PHONE,
   },
   { files: TESTS, rules: { 'import/no-restricted-paths': 'off' } },
 );

@@ -5,7 +5,7 @@ import type {
   Tag,
 } from '@yvo/contract';
 import { distanceM } from './distance';
-import { foldText } from './text';
+import { compareText, foldText } from './text';
 
 /** The mirror holds at least this many unswiped cards, where there are as many. */
 export const CARDS_KEPT_OFFLINE = 200;
@@ -64,9 +64,6 @@ export function opportunityMatcher(
     distanceM(area, row) <= area.radiusM &&
     words.every((word) => searchableText(row).includes(word));
 }
-
-const compareText = (one: string, other: string) =>
-  Number(one > other) - Number(one < other);
 
 export const byStart = (one: Opportunity, other: Opportunity) =>
   compareText(one.startAt, other.startAt) || compareText(one.id, other.id);

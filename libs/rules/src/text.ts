@@ -21,3 +21,7 @@ export function foldText(text: string): string {
     .replace(/[\s!-/:-@[-^{-~_–—]+/g, ' ')
     .trim();
 }
+
+/** Orders ids and ISO times. */
+export const compareText = (one: string, other: string) =>
+  Number(one > other) - Number(one < other);

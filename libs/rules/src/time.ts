@@ -4,18 +4,28 @@ export const DAY_MS = 24 * HOUR_MS;
 
 const formats = new Map<string, Intl.DateTimeFormat>();
 
+// Only options and a locale that Hermes treats alike on iOS and Android. Its `formatToParts` on iOS guesses the parts.
+const newFormat = (timeZone?: string) =>
+  // eslint-disable-next-line no-restricted-globals
+  new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    hour12: false,
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+    hour: '2-digit',
+    minute: '2-digit',
+  });
+
 function formatIn(timeZone: string): Intl.DateTimeFormat {
-  const format =
-    formats.get(timeZone) ??
-    new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      hour12: false,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-      hour: '2-digit',
-      minute: '2-digit',
-    });
+  let format = formats.get(timeZone);
+  if (format) return format;
+  try {
+    format = newFormat(timeZone);
+  } catch {
+    // A phone knows no zone newer than its system, such as Europe/Kyiv. Venues are nearby, so its own zone stands in.
+    format = newFormat();
+  }
   formats.set(timeZone, format);
   return format;
 }
@@ -26,7 +36,7 @@ export function wallClock(instant: number, timeZone: string): Date {
     .format(instant)
     .split(/\D+/)
     .map(Number);
-  // Some engines write midnight as 24:00.
+  // Hermes and Node 20 write midnight as 24:00.
   return new Date(Date.UTC(year, month - 1, day, hour % 24, minute));
 }
 

@@ -1,4 +1,5 @@
 import { getISOWeek, parseISO } from 'date-fns';
+import { readFileSync } from 'node:fs';
 import {
   distanceM,
   instantOfWallClock,
@@ -25,6 +26,30 @@ test('a wall clock follows zones that are not whole hours', () => {
   expect(
     wallClock(Date.parse('2027-01-06T18:15Z'), 'Asia/Kathmandu').toISOString(),
   ).toBe('2027-01-07T00:00:00.000Z');
+});
+
+test("a phone that lacks the venue's zone reads its own clock", () => {
+  const { DateTimeFormat } = Intl;
+  const oldPhone = jest
+    .spyOn(Intl, 'DateTimeFormat')
+    .mockImplementation((locale, { timeZone = 'Europe/Kiev', ...options }) => {
+      if (timeZone === 'Europe/Kyiv')
+        throw new RangeError('Invalid timezone name!');
+      return new DateTimeFormat(locale, { ...options, timeZone });
+    });
+  const reading = wallClock(Date.parse('2027-07-06T18:15Z'), 'Europe/Kyiv');
+  oldPhone.mockRestore();
+  expect(reading.toISOString()).toBe('2027-07-06T21:15:00.000Z');
+});
+
+test('the server knows every zone that a venue can be given, so it never reads its own clock', () => {
+  const zones = readFileSync(
+    require.resolve('@photostructure/tz-lookup'),
+    'utf8',
+  ).match(/(?<=")[A-Z][a-z]+\/[\w/+-]+(?=")/g);
+  expect(zones).toContain('America/Coyhaique');
+  for (const timeZone of zones)
+    expect(() => new Intl.DateTimeFormat('en-US', { timeZone })).not.toThrow();
 });
 
 test.each([

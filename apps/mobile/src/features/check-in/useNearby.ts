@@ -1,4 +1,4 @@
-import { coarsen } from '@yvo/rules';
+import { byStart, coarsen } from '@yvo/rules';
 import { useEffect, useState } from 'react';
 import { useFix, useLocationAccess, useRoughPosition } from '@/device/location';
 import { useFromNow } from '@/stores/clock';
@@ -42,6 +42,6 @@ export function useNearby() {
     setLast({ fix, presence });
   return open
     .filter(({ id }) => presence.has(id))
-    .sort((one, other) => one.startAt.localeCompare(other.startAt))
+    .sort(byStart)
     .map((opportunity) => ({ opportunity, fix: presence.get(opportunity.id) }));
 }

@@ -1,5 +1,5 @@
 import type { DiscoverFilter } from '@yvo/contract';
-import { LATE_ARRIVAL_MS, MINUTE_MS } from '@yvo/rules';
+import { compareText, LATE_ARRIVAL_MS, MINUTE_MS } from '@yvo/rules';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/SearchField';
@@ -31,7 +31,7 @@ export function SearchList({ filter, onSearch }: Props) {
   const matches = selectMatches(rows, me, filter, now);
   const missed = selectMatches(rows, me, filter, now - LATE_ARRIVAL_MS)
     .filter((row) => phaseOf(row, now) === 'over' && !row.checkedIn)
-    .sort((a, b) => b.endAt.localeCompare(a.endAt));
+    .sort((a, b) => compareText(b.endAt, a.endAt));
   const anyMatch = (wider: DiscoverFilter) =>
     selectMatches(rows, me, wider, now).length > 0;
 

@@ -1,5 +1,5 @@
 import type { Friendship, Opportunity } from '@yvo/contract';
-import { foldText } from '@yvo/rules';
+import { byStart, foldText } from '@yvo/rules';
 import { phaseOf, takesInterest } from '@/features/opportunity/standing';
 
 export function sortFriendships(friendships: readonly Friendship[]) {
@@ -57,4 +57,4 @@ export const selectInCommon = (
         takesInterest(phaseOf(row, nowMs)) &&
         row.friendsInterested.some(({ id }) => id === friendId),
     )
-    .sort((one, other) => one.startAt.localeCompare(other.startAt));
+    .sort(byStart);

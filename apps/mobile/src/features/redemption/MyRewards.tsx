@@ -1,5 +1,5 @@
 import { links, type Redemption } from '@yvo/contract';
-import { MINUTE_MS } from '@yvo/rules';
+import { compareText, MINUTE_MS } from '@yvo/rules';
 import { router } from 'expo-router';
 import { listRedemptions } from '@/api/shop';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -17,7 +17,7 @@ import { STATUS_LOOKS, statusTime } from './status';
 
 const section = (label: string, rows: Redemption[]) =>
   rows.length > 0
-    ? [label, ...rows.sort((a, b) => b.createdAt.localeCompare(a.createdAt))]
+    ? [label, ...rows.sort((a, b) => compareText(b.createdAt, a.createdAt))]
     : [];
 
 export function MyRewards({ onBrowse }: { onBrowse: () => void }) {
