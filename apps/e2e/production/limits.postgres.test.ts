@@ -139,5 +139,7 @@ test('codes stop at the limit for a contact, then at the limit for an address', 
   expect((await ask(9999).expect(429)).body.message).toContain(
     `${LIMITS.codesPerAddressPerHour}`,
   );
-  expect(site.texts.length).toBeLessThanOrEqual(LIMITS.codesPerAddressPerHour);
+  expect(site.texts.sent.length).toBeLessThanOrEqual(
+    LIMITS.codesPerAddressPerHour,
+  );
 });

@@ -1,15 +1,12 @@
 import { API_PREFIX } from '@yvo/contract';
 import {
-  LOOPBACK,
   type Postgres,
   startPostgres,
+  startTextEndpoint,
   startYvo,
+  type TextEndpoint,
   type Yvo,
 } from '@yvo/testbed';
-import { once } from 'node:events';
-import { createServer, type Server } from 'node:http';
-import type { AddressInfo } from 'node:net';
-import { json } from 'node:stream/consumers';
 import request from 'supertest';
 import { Clock } from '../../api/src/common/clock';
 import { Settings } from '../../api/src/config/settings';
@@ -28,31 +25,19 @@ export function call(
 
 /** What an operator provides: a PostgreSQL of its own, an endpoint for texts, and `yvo serve` processes. */
 export class Site {
-  readonly texts: { to: string; text: string }[] = [];
   private readonly closers: (() => Promise<unknown>)[] = [];
 
   private constructor(
     readonly postgres: Postgres,
-    private readonly textEndpoint: Server,
-  ) {
-    textEndpoint.on('request', async (message, response) => {
-      this.texts.push((await json(message)) as { to: string; text: string });
-      response.end();
-    });
-  }
+    readonly texts: TextEndpoint,
+  ) {}
 
   static async open(): Promise<Site> {
-    const textEndpoint = createServer().listen(0, LOOPBACK);
-    await once(textEndpoint, 'listening');
-    return new Site(await startPostgres(), textEndpoint);
+    return new Site(await startPostgres(), await startTextEndpoint());
   }
 
   get settings() {
-    const { port } = this.textEndpoint.address() as AddressInfo;
-    return {
-      DATABASE_URL: this.postgres.url,
-      SMS_URL: `http://${LOOPBACK}:${port}`,
-    };
+    return { DATABASE_URL: this.postgres.url, SMS_URL: this.texts.url };
   }
 
   async serve(
@@ -82,7 +67,7 @@ export class Site {
   /** The real way in: asks for a code, and types the one that was texted. */
   async signIn(server: Yvo, contact: string): Promise<{ token: string }> {
     await call(server).post('/auth/code').send({ contact }).expect(200);
-    const code = this.texts.at(-1)?.text.match(/\d{6}/)?.[0];
+    const code = this.texts.lastCode();
     const reply = await call(server)
       .post('/auth/verify')
       .send({ contact, code })
@@ -92,7 +77,7 @@ export class Site {
 
   async close(): Promise<void> {
     await Promise.all(this.closers.map((close) => close()));
-    this.textEndpoint.close();
+    this.texts.close();
     await this.postgres.close();
   }
 }

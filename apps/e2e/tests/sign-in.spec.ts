@@ -1,7 +1,4 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
-import { json } from 'node:stream/consumers';
+import { startTextEndpoint } from '@yvo/testbed';
 import { startTestApi } from '../../api/src/testing/test-api';
 import { Phone, SMALL_SCREEN } from '../support/phone';
 import { completeSetup, signIn, signOut } from '../support/sign-in';
@@ -10,15 +7,10 @@ import { expect, test } from '../support/test';
 test('a real code: a wrong one is told inline, and the right one signs in', async ({
   browser,
 }) => {
-  const texts: unknown[] = [];
-  const gateway = createServer((request, response) => {
-    void json(request).then((text) => response.end(String(texts.push(text))));
-  }).listen(0, '127.0.0.1');
-  await once(gateway, 'listening');
-  const { port } = gateway.address() as AddressInfo;
+  const gateway = await startTextEndpoint();
   const api = await startTestApi({
     mode: 'production',
-    texts: { url: `http://127.0.0.1:${port}` },
+    texts: { url: gateway.url },
   });
   const phone = await Phone.open(browser, api.origin, {
     viewport: SMALL_SCREEN,
@@ -41,7 +33,7 @@ test('a real code: a wrong one is told inline, and the right one signs in', asyn
     await expect(
       page.getByRole('button', { name: /Send a new code in/ }),
     ).toBeDisabled();
-    const [, code = ''] = /\b(\d{6})\b/.exec(JSON.stringify(texts)) ?? [];
+    const code = gateway.lastCode() ?? '';
     await boxes.pressSequentially(code === '000000' ? '111111' : '000000');
     await expect(page.getByRole('alert')).toContainText(/code/i);
     await expect(boxes).toHaveValue('');

@@ -5,4 +5,5 @@ export * from './postgres';
 export * from './programs';
 export * from './redis';
 export * from './server-process';
+export * from './text-endpoint';
 export * from './yvo';
