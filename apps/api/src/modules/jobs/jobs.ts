@@ -22,7 +22,7 @@ interface Job {
 @Injectable()
 export class Jobs implements OnModuleDestroy {
   private readonly logger = new Logger('Jobs');
-  private readonly jobs: Job[] = [];
+  readonly all: Job[] = [];
   private running: Promise<unknown> | null = null;
   private stopping = false;
 
@@ -34,13 +34,13 @@ export class Jobs implements OnModuleDestroy {
   ) {}
 
   every(name: string, periodMs: number, work: Job['work']): void {
-    this.jobs.push({ name, periodMs, work });
+    this.all.push({ name, periodMs, work });
   }
 
   /** Runs whatever is due by the clock, and gives the names of the jobs that failed. */
   async runDue(): Promise<string[]> {
     const failed: string[] = [];
-    for (const job of this.jobs) {
+    for (const job of this.all) {
       if (this.stopping) break;
       await this.runIfDue(job).catch((error: unknown) => {
         failed.push(job.name);

@@ -41,7 +41,8 @@ export const filterParams = (filter: DiscoverFilter) => ({
   from: filter.from ?? '-infinity',
   to: filter.to ?? 'infinity',
   serviceOnly: filter.serviceOnly ?? false,
-  words: searchWords(filter.text),
+  // Folding takes out every sign that `like` would read.
+  patterns: searchWords(filter.text).map((word) => `%${word}%`),
 });
 export type FilterParams = ReturnType<typeof filterParams>;
 
@@ -63,17 +64,12 @@ export const throughFilter = (p: Placeholders<FilterParams>) => sql`
   and (o.end_at > ${p.from} and o.start_at < ${p.to}) is true
   and (not ${p.serviceOnly} or o.service_hours > 0)`;
 
-/** Needs `partnerNames` among the query's common tables. */
-export const hasWords = (p: Placeholders<FilterParams>) => sql`
-  not exists (
-    select from unnest(${p.words}) word
-    where strpos(o.search_text, word) = 0 and strpos(array_to_string(o.tags, ' '), word) = 0
-      and (o.partner_id, word) not in (select id, word from named_partners))`;
-
-export const partnerNames = (p: Placeholders<FilterParams>) => sql`
-  named_partners as materialized (
-    select id, word from partners, unnest(${p.words}) word
-    where strpos(${foldedText(sql`name`)}, word) > 0)`;
+/** Narrows a condition to the rows with every word. Only the names of those rows' partners are folded, once each. */
+export const withWords = (p: Placeholders<FilterParams>, condition: SQL) => sql`
+  ${condition} and (cardinality(${p.patterns}) = 0 or concat_ws(' ', o.search_text, array_to_string(o.tags, ' '), (
+    select jsonb_object_agg(id, ${foldedText(sql`name`)}) from partners
+    where id = any(array(select distinct partner_id from opportunities o where ${condition}))
+  ) ->> o.partner_id::text) like all (${p.patterns}))`;
 
 /** Negative, so that a whole rank ascends and a cursor is one row comparison. */
 export const tagRank = (p: Placeholders<SeekerParams>): SQL =>

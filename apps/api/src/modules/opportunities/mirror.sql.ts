@@ -12,14 +12,13 @@ import {
 } from './card.sql';
 import {
   filterParams,
-  hasWords,
   inStack,
   liveInArea,
-  partnerNames,
   remoteness,
   seekerParams,
   tagRank,
   throughFilter,
+  withWords,
   type AreaParams,
   type FilterParams,
   type SeekerParams,
@@ -79,15 +78,14 @@ const stack = plannedOnce<SeekerParams & FilterParams, Id>(
 
 const found = plannedOnce<SeekerParams & FilterParams, Id>(
   (p) => sql`
-    with ${partnerNames(p)}
-    select o.id from opportunities o where ${throughFilter(p)} and ${liveInArea(p)} and ${hasWords(p)}
+    select o.id from opportunities o where ${withWords(p, sql`${throughFilter(p)} and ${liveInArea(p)}`)}
     order by ${tagRank(p)}, o.start_at, o.id limit ${KEPT.found}`,
 );
 
 const ended = plannedOnce<SeekerParams & FilterParams & { by: string }, Id>(
   (p) => sql`
-    with ${partnerNames(p)}
-    select o.id from opportunities o where ${throughFilter(p)} and ${liveInArea(p)} and o.end_at <= ${p.by} and ${hasWords(p)}
+    select o.id from opportunities o
+    where ${withWords(p, sql`${throughFilter(p)} and ${liveInArea(p)} and o.end_at <= ${p.by}`)}
     order by o.end_at desc, o.id limit ${KEPT.ended}`,
 );
 
@@ -112,7 +110,7 @@ export function findMatching(
     ...seekerParams(member, filter, now),
     ...filterParams(filter),
   };
-  return queries.all(params.words.length > 0 ? found : stack, params);
+  return queries.all(params.patterns.length > 0 ? found : stack, params);
 }
 
 /** What was live at `since` and has ended by `by`, latest first. */

@@ -1,13 +1,11 @@
-import { Controller, Get, Header, Query } from '@nestjs/common';
+import { Controller, Get, Query } from '@nestjs/common';
 import { Access, Caller, type Member } from '../../common/access';
 import { IdParam } from '../../common/dto';
+import { JsonText } from '../../common/json-text';
 import { PageDto } from '../../common/paging';
 import { pageJson } from './card.sql';
 import { CalendarDto } from './dto/calendar.dto';
 import { OpportunitiesService } from './opportunities.service';
-
-/** Cards leave the database as JSON already. */
-const JsonText = () => Header('Content-Type', 'application/json');
 
 @Controller()
 @Access('member')

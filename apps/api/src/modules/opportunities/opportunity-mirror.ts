@@ -1,10 +1,5 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import type {
-  DiscoverFilter,
-  Opportunity,
-  Page,
-  PullView,
-} from '@yvo/contract';
+import type { DiscoverFilter, Page, PullView } from '@yvo/contract';
 import {
   DAY_MS,
   HOUR_MS,
@@ -17,7 +12,6 @@ import { Clock } from '../../common/clock';
 import type { Queries } from '../../database/database';
 import { PullService } from '../pull/pull.service';
 import { readAttended } from './calendar.sql';
-import { readCard } from './card.sql';
 import { areaParams } from './matching.sql';
 import {
   findEnded,
@@ -41,7 +35,7 @@ export class OpportunityMirror implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.pull.provide('opportunities', (queries, member, view) =>
+    this.pull.provideJson('opportunities', (queries, member, view) =>
       this.load(queries, member, view),
     );
   }
@@ -50,7 +44,7 @@ export class OpportunityMirror implements OnModuleInit {
     queries: Queries,
     member: Member,
     view: PullView,
-  ): Promise<Page<Opportunity>> {
+  ): Promise<Page<string>> {
     const viewer = { userId: member.id, now: this.clock.iso() };
     const wanted = await this.choose(queries, member, view);
     const rows = await queries.all(selectByIds, {
@@ -64,7 +58,7 @@ export class OpportunityMirror implements OnModuleInit {
       items: [
         ...attended.items.filter(({ id }) => !wanted.has(id)),
         ...rows,
-      ].map(readCard),
+      ].map(({ json }) => json),
       nextCursor: attended.nextCursor,
     };
   }

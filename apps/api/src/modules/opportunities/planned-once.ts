@@ -17,7 +17,7 @@ const SQL_TYPES = {
   interestBits: 'int',
   filterBits: 'int',
   serviceOnly: 'boolean',
-  words: 'text[]',
+  patterns: 'text[]',
   cursorRank: 'int',
   cursorAt: 'timestamptz',
   cursorId: 'uuid',

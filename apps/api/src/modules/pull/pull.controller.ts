@@ -1,6 +1,6 @@
 import { Body, Controller, HttpCode, Post } from '@nestjs/common';
-import type { PullReply } from '@yvo/contract';
 import { Access, Caller, type Account } from '../../common/access';
+import { JsonText } from '../../common/json-text';
 import { PullDto } from './dto/pull.dto';
 import { PullService } from './pull.service';
 
@@ -11,10 +11,8 @@ export class PullController {
   @Post()
   @Access('account')
   @HttpCode(200)
-  compare(
-    @Caller() account: Account,
-    @Body() body: PullDto,
-  ): Promise<PullReply> {
+  @JsonText()
+  compare(@Caller() account: Account, @Body() body: PullDto): Promise<string> {
     return this.pull.compare(account, body);
   }
 }

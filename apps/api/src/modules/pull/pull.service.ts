@@ -3,9 +3,8 @@ import {
   COLLECTION_NAMES,
   type CollectionName,
   type CollectionRows,
-  type CollectionUpdate,
+  type HeldCollection,
   type Page,
-  type PullReply,
   type PullRequest,
   type PullView,
 } from '@yvo/contract';
@@ -25,13 +24,33 @@ type Loader<Caller, Row> = (
 const fingerprint = (text: string) =>
   hash('sha1', text, 'base64url').slice(0, 10);
 
+const asPage = <Row>(loaded: Row[] | Page<Row>): Page<Row> =>
+  Array.isArray(loaded) ? { items: loaded, nextCursor: null } : loaded;
+
+const needingProfile =
+  <Row>(load: Loader<Member, Row>): Loader<Account, Row> =>
+  async (queries, account, view) =>
+    hasProfile(account) ? load(queries, account, view) : [];
+
+/** A `CollectionUpdate`, as JSON. */
+function updateJson(
+  { items, nextCursor }: Page<string>,
+  version: string,
+  held: HeldCollection,
+): string {
+  const heldRevs = new Set(held.revs);
+  const rows = items.map((row) => {
+    const rev = fingerprint(row);
+    return heldRevs.has(rev) ? `"${rev}"` : `{"rev":"${rev}","row":${row}}`;
+  });
+  return `{"version":"${version}","nextCursor":${JSON.stringify(nextCursor)},"rows":[${rows.join()}]}`;
+}
+
 /** Works each collection out afresh, so that whatever a member may no longer see leaves their mirror by itself. */
 @Injectable()
 export class PullService {
-  private readonly loaders = new Map<
-    CollectionName,
-    Loader<Account, unknown>
-  >();
+  /** Each gives its rows as JSON text, which is fingerprinted and sent without being read. */
+  private readonly loaders = new Map<CollectionName, Loader<Account, string>>();
 
   constructor(
     private readonly db: Database,
@@ -43,52 +62,45 @@ export class PullService {
     name: Name,
     load: Loader<Member, CollectionRows[Name]>,
   ): void {
-    this.provideFromSignIn(name, async (queries, account, view) =>
-      hasProfile(account) ? load(queries, account, view) : [],
-    );
+    this.provideFromSignIn(name, needingProfile(load));
+  }
+
+  /** The same, for rows that leave the database as JSON. */
+  provideJson(name: CollectionName, load: Loader<Member, string>): void {
+    this.loaders.set(name, needingProfile(load));
   }
 
   provideFromSignIn<Name extends CollectionName>(
     name: Name,
     load: Loader<Account, CollectionRows[Name]>,
   ): void {
-    this.loaders.set(name, load);
+    this.loaders.set(name, async (...request) => {
+      const { items, nextCursor } = asPage(await load(...request));
+      return { items: items.map((row) => JSON.stringify(row)), nextCursor };
+    });
   }
 
+  /** A `PullReply`, as JSON. */
   async compare(
     account: Account,
     { collections, view = {}, probe }: PullRequest,
-  ): Promise<PullReply> {
+  ): Promise<string> {
     const stale: CollectionName[] = [];
-    const updates: Record<string, CollectionUpdate<unknown>> = {};
+    const updates: string[] = [];
     // One snapshot, so that a balance never arrives without the check-in that raised it.
     await this.db.snapshot(async (queries) => {
       for (const name of COLLECTION_NAMES) {
         const held = collections[name];
-        const loaded =
-          held && (await this.loaders.get(name)?.(queries, account, view));
-        if (!loaded) continue;
-        const { items, nextCursor } = Array.isArray(loaded)
-          ? { items: loaded, nextCursor: null }
-          : loaded;
-        const rows = items.map((row) => ({
-          rev: fingerprint(JSON.stringify(row)),
-          row,
-        }));
-        const version = fingerprint(
-          `${rows.map(({ rev }) => rev).join('')}${nextCursor}`,
-        );
+        const load = this.loaders.get(name);
+        if (!held || !load) continue;
+        const page = asPage(await load(queries, account, view));
+        const version = fingerprint([...page.items, page.nextCursor].join());
         if (version === held.version) continue;
         stale.push(name);
-        if (probe) continue;
-        const heldRevs = new Set(held.revs);
-        updates[name] = {
-          version,
-          nextCursor,
-          rows: rows.map((row) => (heldRevs.has(row.rev) ? row.rev : row)),
-        };
+        if (!probe)
+          updates.push(`"${name}":${updateJson(page, version, held)}`);
       }
     });
-    return { serverTime: this.clock.iso(), stale, updates };
+    return `{"serverTime":"${this.clock.iso()}","stale":${JSON.stringify(stale)},"updates":{${updates.join()}}}`;
   }
 }
