@@ -10,6 +10,7 @@ import { AppModule } from './app.module';
 import type { Surroundings } from './common/core.module';
 import { DtoPipe } from './common/dto';
 import { ErrorsFilter } from './common/errors.filter';
+import { HttpAdapter } from './common/http-adapter';
 import { requestLog } from './common/request-log';
 import { webApp } from './common/web-app';
 
@@ -55,6 +56,7 @@ export async function createApp(
   });
   const app = await NestFactory.create<NestExpressApplication>(
     AppModule.with(surroundings),
+    new HttpAdapter(),
     {
       logger: WinstonModule.createLogger({ instance: logger }),
       bodyParser: false,
