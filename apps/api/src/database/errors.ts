@@ -23,6 +23,9 @@ function sqlFailure(error: unknown): SqlFailure | null {
 export const violates = (error: unknown, constraint: string) =>
   sqlFailure(error)?.constraint === constraint;
 
+export const isDuplicateKey = (error: unknown) =>
+  sqlFailure(error)?.code === '23505';
+
 /** A deadlock or a serialisation failure: the same transaction can pass on another try. */
 export const isRetryable = (error: unknown) =>
   ['40P01', '40001'].includes(sqlFailure(error)?.code ?? '');

@@ -1,16 +1,17 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { signedOut } from '../common/api-error';
 import type { Tx } from './database';
 import { statement } from './statement';
 
-// NO KEY UPDATE, so that other members' rows can still point at this one meanwhile.
+const ACTIVE = sql`deleted_at is null and suspended_at is null`;
+
+// Rewriting the row moves `memberVersion` on. No key changes, so other members' rows can still point at it meanwhile.
 const lockRow = statement<
   { userId: string },
   { balance: number; active: boolean }
 >(
   ({ userId }) => sql`
-    select balance, deleted_at is null and suspended_at is null as active
-    from users where id = ${userId} for no key update`,
+    update users set created_at = created_at where id = ${userId} returning balance, ${ACTIVE} as active`,
 );
 
 /** Row locks go in one order: the member, then redemption, reward or opportunities (by id). */
@@ -26,3 +27,11 @@ export async function lockActingMember(
   if (!member?.active) throw signedOut();
   return member;
 }
+
+/** Changes with each transaction that calls `lockMember`, moves the member's chips or edits their account. */
+export const memberVersion = (userId: SQL) =>
+  sql`(select xmin::text from users where id = ${userId})`;
+
+/** Locks an active member and gives one row, unless their version has moved on, even during the wait for the lock. */
+export const lockUnchangedMember = (userId: SQL, version: SQL) =>
+  sql`select from users where id = ${userId} and xmin::text = ${version} and ${ACTIVE} for no key update`;

@@ -1,7 +1,9 @@
 import type { Opportunity } from '@yvo/contract';
 import { LONGEST_TRAVEL_HOURS, type Sighting, type Venue } from '@yvo/rules';
 import { sql } from 'drizzle-orm';
+import { memberVersion } from '../../database/lock-member';
 import { statement } from '../../database/statement';
+import { friendIds } from '../activity/friend-ids';
 import { nextCheckInTasks, type NextTask } from '../pathways/pathway-progress';
 
 /** All that deciding and paying one check-in depends on. */
@@ -12,9 +14,11 @@ export interface CheckInFacts
   weeks: number[];
   sightings: (Sighting & { id: string })[];
   nextTasks: NextTask[];
+  friends: string | null;
+  memberVersion: string;
 }
 
-/** No row for an opportunity that members have never been shown. Read it with the member locked. */
+/** No row for an opportunity that members have never been shown. It holds while the member is locked, or still has this version. */
 export const selectFacts = statement<
   { userId: string; opportunityId: string; capturedAt: string },
   CheckInFacts
@@ -32,6 +36,7 @@ export const selectFacts = statement<
         where user_id = ${userId} and status = 'accepted' and num_nulls(lat) = 0
           and captured_at between ${capturedAt}::timestamptz - ${travel} and ${capturedAt}::timestamptz + ${travel}
       )) as sightings,
-      ${nextCheckInTasks(userId, sql`o.tags`)} as "nextTasks"
+      ${nextCheckInTasks(userId, sql`o.tags`)} as "nextTasks",
+      ${friendIds(userId)} as friends, ${memberVersion(userId)} as "memberVersion"
     from opportunities o where o.id = ${opportunityId} and o.published_at is not null`;
 });

@@ -4,8 +4,9 @@ import { currentStreak, streakNotice, weekIndex } from '@yvo/rules';
 import { sql } from 'drizzle-orm';
 import { Clock } from '../../common/clock';
 import type { Tx } from '../../database/database';
-import { statement } from '../../database/statement';
+import { statement, type Placeholders } from '../../database/statement';
 import { ActivityAnnouncer } from '../activity/activity-announcer';
+import { anyFriendListens } from '../activity/friend-ids';
 import { appendToLedger, LedgerWriter } from '../ledger/ledger-writer';
 import { Notifier } from '../notifications/notifier';
 import { PathwayProgress } from '../pathways/pathway-progress';
@@ -20,26 +21,38 @@ export interface Attendance {
   week: number;
 }
 
-const payOut = statement<
-  Attendance &
-    Pick<CheckInFacts, 'chipValue' | 'title'> & {
-      target: string;
-      taskIds: string[];
-      now: string;
-    }
->(
-  (p) => sql`
-    with paid as (${appendToLedger(
-      sql`values (${p.userId}, ${p.chipValue}, 'checkin', ${p.id}, ${p.title}, ${p.target}, ${p.now})`,
-    )}),
-    ticked as (
-      insert into task_completions (user_id, task_id, completed_at)
-      select ${p.userId}, unnest((select ${p.taskIds}::uuid[])), ${p.now})
-    insert into activity_events (user_id, type, ref_id, source_id, created_at)
-    values (${p.userId}, 'checked_in', ${p.opportunityId}, ${p.id}, least(${p.capturedAt}::timestamptz, ${p.now}))`,
-);
+export type Payment = Attendance &
+  Pick<CheckInFacts, 'chipValue' | 'title'> & {
+    target: string;
+    taskIds: string[];
+    now: string;
+  };
 
-/** Everything that follows from an accepted check-in, whether a position or staff confirmed it. */
+/** `with` queries for the ledger row, the tasks and the feed event. A `from` clause that finds no row stops all three. */
+export const paymentWrites = (p: Placeholders<Payment>, from = sql``) => sql`
+  paid as (${appendToLedger(
+    sql`select ${p.userId}, ${p.chipValue}, 'checkin', ${p.id}, ${p.title}, ${p.target}, ${p.now} ${from}`,
+  )}),
+  ticked as (
+    insert into task_completions (user_id, task_id, completed_at)
+    select ${p.userId}, unnest((select ${p.taskIds}::uuid[])), ${p.now} ${from}),
+  shared as (
+    insert into activity_events (user_id, type, ref_id, source_id, created_at)
+    select ${p.userId}, 'checked_in', ${p.opportunityId}, ${p.id}, least(${p.capturedAt}::timestamptz, ${p.now}) ${from})`;
+
+const payOut = statement<Payment>((p) => sql`with ${paymentWrites(p)} select`);
+
+const finishedMilestones = ({ nextTasks }: CheckInFacts) =>
+  nextTasks.flatMap(({ finishes }) => finishes ?? []);
+
+const streakCrossed = ({ week }: Attendance, { weeks }: CheckInFacts) =>
+  streakNotice(new Set(weeks), week);
+
+/** Whether `paymentWrites` are all that is owed, with no bonus or notice on top. */
+export const isPlainPayment = (attendance: Attendance, facts: CheckInFacts) =>
+  finishedMilestones(facts).length === 0 && !streakCrossed(attendance, facts);
+
+/** Everything that follows from an accepted check-in, whether a position or staff confirmed it. `facts` are from before it. */
 @Injectable()
 export class CheckInPayout {
   constructor(
@@ -51,54 +64,15 @@ export class CheckInPayout {
     private readonly live: LiveUpdates,
   ) {}
 
-  /** `facts` were read before the check-in was accepted. */
   async pay(
     tx: Tx,
     attendance: Attendance,
     facts: CheckInFacts,
   ): Promise<Award> {
-    const { id, userId, week } = attendance;
-    const { chipValue, title, nextTasks } = facts;
-    await tx.all(payOut, {
-      ...attendance,
-      chipValue,
-      title,
-      target: links.checkIn(id),
-      taskIds: nextTasks.map(({ taskId }) => taskId),
-      now: this.clock.iso(),
-    });
-    tx.afterCommit(() => this.ledger.announce(userId));
-    tx.afterCommit(() =>
-      this.live.changed(
-        userId,
-        'checkIns',
-        'opportunities',
-        'pathways',
-        'impact',
-        'progress',
-        'serviceRecord',
-      ),
-    );
-    tx.afterCommit(() => this.activity.announce([id]));
-    return {
-      chips: chipValue,
-      streakWeeks: await this.extendStreak(tx, userId, week, facts),
-      milestones: await this.pathways.reach(
-        tx,
-        userId,
-        nextTasks.flatMap(({ finishes }) => finishes ?? []),
-      ),
-    };
-  }
-
-  private async extendStreak(
-    tx: Tx,
-    userId: string,
-    week: number,
-    facts: CheckInFacts,
-  ): Promise<number> {
-    const weeks = new Set(facts.weeks);
-    const crossed = streakNotice(weeks, week);
+    const { userId } = attendance;
+    await tx.all(payOut, this.payment(attendance, facts));
+    tx.afterCommit(() => this.announce(attendance, facts));
+    const crossed = streakCrossed(attendance, facts);
     if (crossed)
       await this.notifier.send(tx, userId, {
         type: 'streak',
@@ -106,9 +80,55 @@ export class CheckInPayout {
         body: `You've checked in ${crossed} weeks in a row. Keep it going!`,
         target: links.progress,
       });
-    return currentStreak(
-      weeks.add(week),
-      weekIndex(this.clock.now().getTime(), facts.timeZone),
+    const finished = finishedMilestones(facts);
+    return {
+      ...this.plainAward(attendance, facts),
+      milestones: await this.pathways.reach(tx, userId, finished),
+    };
+  }
+
+  payment(
+    { id, userId, opportunityId, capturedAt, week }: Attendance,
+    { chipValue, title, nextTasks }: CheckInFacts,
+  ): Payment {
+    return {
+      id,
+      userId,
+      opportunityId,
+      capturedAt,
+      week,
+      chipValue,
+      title,
+      target: links.checkIn(id),
+      taskIds: nextTasks.map(({ taskId }) => taskId),
+      now: this.clock.iso(),
+    };
+  }
+
+  plainAward({ week }: Attendance, facts: CheckInFacts): Award {
+    const thisWeek = weekIndex(this.clock.now().getTime(), facts.timeZone);
+    return {
+      chips: facts.chipValue,
+      streakWeeks: currentStreak(new Set(facts.weeks).add(week), thisWeek),
+      milestones: [],
+    };
+  }
+
+  async announce(
+    { id, userId }: Attendance,
+    { friends }: CheckInFacts,
+  ): Promise<void> {
+    this.ledger.announce(userId);
+    this.live.changed(
+      userId,
+      'checkIns',
+      'opportunities',
+      'pathways',
+      'impact',
+      'progress',
+      'serviceRecord',
     );
+    if (anyFriendListens(this.live, friends))
+      await this.activity.announce([id]);
   }
 }

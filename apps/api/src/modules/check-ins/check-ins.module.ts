@@ -20,6 +20,7 @@ import { SyncService } from '../sync/sync.service';
 import { CheckInPayout } from './check-in-payout';
 import { CheckInsController } from './check-ins.controller';
 import { CheckInsService } from './check-ins.service';
+import { PlainCheckIns } from './plain-check-ins';
 import { readCheckIns } from './read-check-ins';
 
 const MIRRORED_CHECK_INS = 50;
@@ -41,20 +42,24 @@ const ITEM_FIELDS = {
 @Module({
   imports: [LedgerModule, ActivityModule, PathwaysModule],
   controllers: [CheckInsController],
-  providers: [CheckInsService, CheckInPayout],
+  providers: [CheckInsService, CheckInPayout, PlainCheckIns],
   exports: [CheckInsService, CheckInPayout],
 })
 export class CheckInsModule implements OnModuleInit {
   constructor(
     private readonly checkIns: CheckInsService,
+    private readonly plain: PlainCheckIns,
     private readonly sync: SyncService,
     private readonly pull: PullService,
     private readonly jobs: Jobs,
   ) {}
 
   onModuleInit(): void {
-    this.sync.handleEach(ITEM_FIELDS, (tx, member, item) =>
-      this.checkIns.answer(tx, member, item),
+    this.sync.handleEach(
+      ITEM_FIELDS,
+      (tx, member, item) => this.checkIns.answer(tx, member, item),
+      async (member, item) =>
+        item.kind === 'checkin' ? this.plain.accept(member, item) : null,
     );
     this.pull.provide('checkIns', (queries, member) =>
       readCheckIns(queries, member.id, { limit: MIRRORED_CHECK_INS }),

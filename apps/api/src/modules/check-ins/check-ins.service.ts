@@ -1,23 +1,17 @@
 import { Injectable } from '@nestjs/common';
 import {
   links,
-  type CheckIn,
   type CheckInItem,
   type ClaimItem,
   type RejectCode,
 } from '@yvo/contract';
 import {
-  checkInWindow,
   DAY_MS,
   isImpossibleTravel,
-  judgeCheckIn,
   MINUTE_MS,
   refusalReason,
-  weekIndex,
-  type Position,
 } from '@yvo/rules';
 import { and, eq, inArray, isNotNull, isNull, lte, sql } from 'drizzle-orm';
-import type { Account } from '../../common/access';
 import { Clock } from '../../common/clock';
 import { Database, type Tx } from '../../database/database';
 import { users } from '../../database/schema/accounts';
@@ -28,22 +22,21 @@ import { LiveUpdates } from '../realtime/live-updates';
 import { ACCEPTED, rejected, type SyncAnswer } from '../sync/sync.service';
 import { selectFacts, type CheckInFacts } from './check-in-facts';
 import { CheckInPayout, type Attendance } from './check-in-payout';
+import {
+  insertCheckIn,
+  judgedRow,
+  madeAt,
+  type Attendee,
+  type NewRow,
+} from './check-in-row';
 
 // An hour short of 30 days, since the job runs hourly.
 const KEEP_POSITION_MS = 30 * DAY_MS - 60 * MINUTE_MS;
 /** After this long the member has left the result screen, so a refusal is sent to them. */
 const LATER_SYNC_MS = MINUTE_MS;
 
-type NewRow = Attendance &
-  Pick<CheckIn, 'method' | 'status' | 'rejectCode'> &
-  Partial<Omit<Position, 'mocked'>> & { now: string };
-
-const insertRow = statement<NewRow, { id: string }>(
-  (p) => sql`
-    insert into check_ins (id, user_id, opportunity_id, method, status, reject_code, captured_at, week, lat, lng, accuracy_m, synced_at)
-    values (${p.id}, ${p.userId}, ${p.opportunityId}, ${p.method}, ${p.status}, ${p.rejectCode}, ${p.capturedAt}, ${p.week},
-      ${p.lat}, ${p.lng}, ${p.accuracyM}, ${p.now})
-    on conflict (id) do nothing returning id`,
+const insertRow = statement<NewRow>(
+  (p) => sql`${insertCheckIn(p)} on conflict (id) do nothing returning id`,
 );
 
 const ID_TAKEN: SyncAnswer = {
@@ -64,59 +57,26 @@ export class CheckInsService {
   /** Decides a check-in or an "I was there", with the member locked. */
   async answer(
     tx: Tx,
-    member: Pick<Account, 'id' | 'partnerId'>,
+    member: Attendee,
     item: CheckInItem | ClaimItem,
   ): Promise<SyncAnswer> {
-    const { id, opportunityId } = item;
+    const { opportunityId } = item;
     const userId = member.id;
-    const position = item.kind === 'checkin' ? item : null;
-    const madeAt = item.kind === 'checkin' ? item.capturedAt : item.createdAt;
     const facts = await tx.first(selectFacts, {
       userId,
       opportunityId,
-      capturedAt: madeAt,
+      capturedAt: madeAt(item),
     });
     // Unknown and unvetted look the same, and leave no row that could name them.
     if (!facts) return rejected('cancelled');
 
-    const now = this.clock.now().getTime();
-    const rejectCode = judgeCheckIn(
-      {
-        venue: facts,
-        memberPartnerId: member.partnerId,
-        alreadyCheckedIn:
-          facts.alreadyCheckedIn || (!position && facts.claimWaiting),
-        capturedAt: Date.parse(madeAt),
-        position,
-      },
-      now,
-    );
-    // A claim made days later still belongs to the week of the event.
-    const capturedAt = Math.min(
-      Date.parse(madeAt),
-      position ? Infinity : checkInWindow(facts).closesAt,
-    );
-    const row: NewRow = {
-      id,
-      userId,
-      opportunityId,
-      method: position ? 'location' : 'staff',
-      status: rejectCode ? 'rejected' : position ? 'accepted' : 'pending',
-      rejectCode,
-      capturedAt: new Date(capturedAt).toISOString(),
-      week: weekIndex(capturedAt, facts.timeZone),
-      now: new Date(now).toISOString(),
-      ...(position &&
-        !rejectCode && {
-          lat: position.lat,
-          lng: position.lng,
-          accuracyM: position.accuracyM,
-        }),
-    };
+    const now = this.clock.now();
+    const row = judgedRow(member, item, facts, now);
+    const { rejectCode } = row;
     if (!(await tx.first(insertRow, row))) return ID_TAKEN;
 
-    if (position && !rejectCode) {
-      await this.flagTravel(tx, position, facts);
+    if (item.kind === 'checkin' && !rejectCode) {
+      await this.flagTravel(tx, item, facts);
       if (facts.claimWaiting) await this.dropClaim(tx, row);
       return { ...ACCEPTED, award: await this.payout.pay(tx, row, facts) };
     }
@@ -125,7 +85,7 @@ export class CheckInsService {
       await this.askStaff(tx, opportunityId, facts);
       return ACCEPTED;
     }
-    if (now - Date.parse(madeAt) > LATER_SYNC_MS)
+    if (now.getTime() - Date.parse(madeAt(item)) > LATER_SYNC_MS)
       await this.tellRefusal(tx, row, rejectCode, facts.title);
     return rejected(rejectCode);
   }

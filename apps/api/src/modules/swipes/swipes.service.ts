@@ -14,7 +14,7 @@ import { Clock } from '../../common/clock';
 import { Database, type Tx } from '../../database/database';
 import { statement } from '../../database/statement';
 import { ActivityAnnouncer } from '../activity/activity-announcer';
-import { befriendedBy } from '../activity/visibility';
+import { anyFriendListens, friendIds } from '../activity/friend-ids';
 import { LiveUpdates } from '../realtime/live-updates';
 import { SyncService, type SyncAnswer } from '../sync/sync.service';
 
@@ -25,7 +25,7 @@ interface Outcome {
   standing: SwipeDirection | null;
   changed: boolean;
   sourceId: string | null;
-  /** With a `sourceId`: the ids, between commas, of everyone who might be told. */
+  /** With a `sourceId`: the member's `friendIds`. */
   friends: string | null;
 }
 
@@ -43,8 +43,7 @@ const applyRun = statement<
 >(
   (p) => sql`
     select first_answer as answer, total, standing, changed, event_source as "sourceId",
-      case when event_source is not null then
-        (select string_agg(id::text, ',') from ${befriendedBy(sql`(select ${p.userId}::uuid)`)} friend) end as friends
+      case when event_source is not null then ${friendIds(p.userId)} end as friends
     from apply_swipes(${p.userId}, ${p.ids}, ${p.targets}, ${p.directions}, ${p.times}, ${p.now}, interval '5 minutes')`,
 );
 
@@ -110,9 +109,8 @@ export class SwipesService implements OnModuleInit {
       await this.db.announce(() =>
         this.live.send(userId, 'swiped', { states: [...states.values()] }),
       );
-    // Working out who may see an event costs more than the swipe, so it is skipped while no friend is connected.
     const friends = outcomes.find((outcome) => outcome.friends)?.friends;
-    if (friends && this.live.mayReach(friends.split(',')))
+    if (anyFriendListens(this.live, friends))
       await this.announcer.announce(
         outcomes.flatMap(({ sourceId }) => sourceId ?? []),
       );

@@ -19,7 +19,7 @@ import type { Member } from '../../common/access';
 import { Clock } from '../../common/clock';
 import { Database, type Tx } from '../../database/database';
 import { lockActingMember } from '../../database/lock-member';
-import { statement } from '../../database/statement';
+import { statement, type Placeholders } from '../../database/statement';
 
 export type SyncAnswer = Omit<SyncResult, 'id' | 'swipe'>;
 export const ACCEPTED: SyncAnswer = { status: 'accepted', rejectCode: null };
@@ -43,10 +43,17 @@ const findReceipt = statement<
   ({ userId, id }) =>
     sql`select answer from sync_receipts where user_id = ${userId} and id = ${id}`,
 );
-const saveReceipt = statement<{ userId: string; id: string; answer: string }>(
-  ({ userId, id, answer }) =>
-    sql`insert into sync_receipts (user_id, id, answer) values (${userId}, ${id}, ${answer})`,
-);
+
+export interface Receipt {
+  userId: string;
+  id: string;
+  /** A `SyncAnswer` as JSON. */
+  answer: string;
+}
+
+export const insertReceipt = ({ userId, id, answer }: Placeholders<Receipt>) =>
+  sql`insert into sync_receipts (user_id, id, answer) select ${userId}, ${id}, ${answer}`;
+const saveReceipt = statement(insertReceipt);
 
 /** Takes a device's outbox in order. Features register the kinds of item that they apply. */
 @Injectable()
@@ -74,7 +81,10 @@ export class SyncService {
     }
   }
 
-  /** `answer` gets each new item in a transaction of its own, with the member locked. */
+  /**
+   * `answer` gets each new item in a transaction of its own, with the member locked.
+   * `shortcut` gets it first, and either answers it and keeps its receipt, or changes nothing and gives null.
+   */
   handleEach<Kind extends SyncKind>(
     fieldsByKind: { [Each in Kind]: ItemFields<Each> },
     answer: (
@@ -82,15 +92,23 @@ export class SyncService {
       member: Member,
       item: SyncItemOf<Kind>,
     ) => Promise<SyncAnswer>,
+    shortcut?: (
+      member: Member,
+      item: SyncItemOf<Kind>,
+    ) => Promise<SyncAnswer | null>,
   ): void {
     this.handleRuns(fieldsByKind, async (member, items) => {
       const results: SyncResult[] = [];
-      for (const item of items)
+      for (const item of items) {
+        const quick = await shortcut?.(member, item);
         results.push(
-          await this.answerOnce(member.id, item.id, (tx) =>
-            answer(tx, member, item),
-          ),
+          quick
+            ? { id: item.id, ...quick }
+            : await this.answerOnce(member.id, item.id, (tx) =>
+                answer(tx, member, item),
+              ),
         );
+      }
       return results;
     });
   }

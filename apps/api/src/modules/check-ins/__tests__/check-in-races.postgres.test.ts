@@ -1,13 +1,20 @@
+import { eq } from 'drizzle-orm';
+import { users } from '../../../database/schema/accounts';
+import { checkIns } from '../../../database/schema/check-ins';
 import {
   checkInItem,
   claimItem,
   makePathway,
+  northOf,
   onNow,
   tickItem,
 } from '../../../testing/check-in-steps';
+import { overtake } from '../../../testing/overtake';
 import { balanceOf } from '../../../testing/shop-steps';
 import { startTestApi } from '../../../testing/test-api';
 import { audit } from '../../audit/audit';
+import { PathwayProgress } from '../../pathways/pathway-progress';
+import { CheckInsService } from '../check-ins.service';
 
 const ROUNDS = 8;
 
@@ -83,4 +90,76 @@ test("a milestone's last two tasks, done at once, pay its bonus once", async () 
     ]);
     expect(await balanceOf(api, member)).toBe(30);
   }
+});
+
+describe('a check-in that is overtaken between its read and its write', () => {
+  let member, venue, item;
+  beforeEach(async () => {
+    member = await api.make.member();
+    venue = await onNow(api, { tags: ['arts'] });
+    item = checkInItem(api, venue);
+  });
+
+  const overtakenBy = (change) =>
+    overtake(
+      api,
+      member,
+      () =>
+        api
+          .as(member)
+          .post('/sync')
+          .send({ items: [item] })
+          .then(({ body }) => body),
+      change,
+    );
+  const answering = (other) => (tx) =>
+    api.app.get(CheckInsService).answer(tx, member, other);
+
+  test('is a duplicate after another to the same event', async () => {
+    const { results } = await overtakenBy(answering(checkInItem(api, venue)));
+    expect(results).toMatchObject([{ rejectCode: 'duplicate' }]);
+    expect(await balanceOf(api, member)).toBe(10);
+  });
+
+  test('is flagged after another far away', async () => {
+    const far = await onNow(api, northOf(venue, 300_000));
+    await overtakenBy(answering(checkInItem(api, far)));
+    const [stored] = await api.db.orm
+      .select()
+      .from(checkIns)
+      .where(eq(checkIns.id, item.id));
+    expect(stored).toMatchObject({
+      status: 'accepted',
+      flaggedAt: expect.any(String),
+    });
+  });
+
+  test('settles a new "I was there"', async () => {
+    const claim = claimItem(api, venue);
+    await overtakenBy(answering(claim));
+    expect(
+      (await api.as(member).get(`/check-ins/${claim.id}`)).body,
+    ).toMatchObject({ rejectCode: 'duplicate' });
+  });
+
+  test('pays the bonus after a tick left it the last task', async () => {
+    const { taskIds } = await makePathway(api, ['manual', 'arts']);
+    await overtakenBy((tx) =>
+      api.app.get(PathwayProgress).tick(tx, member.id, { taskId: taskIds[0] }),
+    );
+    expect(await balanceOf(api, member)).toBe(30);
+  });
+
+  test('is not stored after a suspension', async () => {
+    const reply = await overtakenBy((tx) =>
+      tx.orm
+        .update(users)
+        .set({ suspendedAt: api.clock.iso() })
+        .where(eq(users.id, member.id)),
+    );
+    expect(reply).toMatchObject({ code: 'signed_out' });
+    expect(
+      await api.db.orm.$count(checkIns, eq(checkIns.userId, member.id)),
+    ).toBe(0);
+  });
 });

@@ -53,6 +53,18 @@ test('the same check-in sent twice is accepted both times and pays once', async 
   expect((await send(venue)).rejectCode).toBe('duplicate');
 });
 
+test('a friend who is connected hears of it at once', async () => {
+  const friend = await api.make.member();
+  await api.make.friends(member, friend);
+  const { events, settled } = await api.connect(friend);
+  const venue = await onNow(api);
+  await send(venue);
+  await settled();
+  expect(events).toMatchObject([
+    ['activity', { items: [{ type: 'checked_in', refId: venue.id }] }],
+  ]);
+});
+
 test('a refusal pays nothing, keeps no position and does not block a new attempt', async () => {
   const venue = await onNow(api);
   const refused = await send(venue, northOf(venue, 2000));

@@ -1,8 +1,7 @@
-import { sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { Response } from 'supertest';
-import { lockMember } from '../../../database/lock-member';
 import { abandonedRedemptions } from '../../../database/schema/shop';
+import { overtake } from '../../../testing/overtake';
 import {
   askToRedeem,
   atCounter,
@@ -135,17 +134,16 @@ test('a request that waited behind its own settlement does not buy', async () =>
   const member = await api.make.member({ chips: 30 });
   const reward = await api.make.reward();
   const id = randomUUID();
-  const waiting = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
 
-  const { reply } = await api.db.transaction(async (tx) => {
-    await lockMember(tx, member.id);
-    const reply = askToRedeem(api, member, reward, id).then(({ body }) => body);
-    while ((await api.db.orm.execute(waiting)).length === 0);
-    await tx.orm
-      .insert(abandonedRedemptions)
-      .values({ userId: member.id, id, createdAt: api.clock.iso() });
-    return { reply };
-  });
+  const reply = await overtake(
+    api,
+    member,
+    () => askToRedeem(api, member, reward, id).then(({ body }) => body),
+    (tx) =>
+      tx.orm
+        .insert(abandonedRedemptions)
+        .values({ userId: member.id, id, createdAt: api.clock.iso() }),
+  );
 
-  expect(await reply).toMatchObject({ code: 'abandoned' });
+  expect(reply).toMatchObject({ code: 'abandoned' });
 });
