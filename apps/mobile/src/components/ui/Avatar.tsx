@@ -28,25 +28,25 @@ export function Avatar({
 }) {
   const accent = ACCENTS[hashText(person.id) % ACCENTS.length] ?? 'blue';
   const fontSize = Math.max(11, Math.round(size * 0.36));
-  return (
-    <View aria-hidden style={ringed && styles.ring}>
-      <View
-        style={[
-          styles.disc,
-          { width: size, height: size, backgroundColor: tint(accent, 0.2) },
-        ]}
+  const disc = (
+    <View
+      aria-hidden
+      style={[
+        styles.disc,
+        { width: size, height: size, backgroundColor: tint(accent, 0.2) },
+      ]}
+    >
+      <Text
+        color={accent}
+        strong
+        allowFontScaling={false}
+        style={{ fontSize, lineHeight: fontSize * 1.25 }}
       >
-        <Text
-          color={accent}
-          strong
-          allowFontScaling={false}
-          style={{ fontSize, lineHeight: fontSize * 1.25 }}
-        >
-          {initials(person.displayName)}
-        </Text>
-      </View>
+        {initials(person.displayName)}
+      </Text>
     </View>
   );
+  return ringed ? <View style={styles.ring}>{disc}</View> : disc;
 }
 
 /** The first three, overlapping. The text beside it names them. */

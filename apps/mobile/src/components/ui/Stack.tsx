@@ -14,7 +14,7 @@ export function Stack({ gap = 'md', grow, center, style, ...rest }: Props) {
     <View
       {...rest}
       style={[
-        { gap: space[gap] },
+        gaps[gap],
         grow && styles.grow,
         center && styles.centerColumn,
         style,
@@ -46,6 +46,12 @@ export function Inline({
     />
   );
 }
+
+const gaps = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(space).map(([name, gap]) => [name, { gap }]),
+  ),
+);
 
 const styles = StyleSheet.create({
   grow: { flex: 1 },

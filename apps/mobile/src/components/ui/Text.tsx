@@ -1,14 +1,14 @@
 import { createContext, use } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import {
   fonts,
-  inks,
   textGrowth,
   typeScale,
   type Ink,
   type TypeVariant,
 } from '@/constants/tokens';
 import { atTextSize } from '@/device/textSize';
+import { inkStyles, variantStyles } from './textStyles';
 
 interface Props extends TextProps {
   /** hero 48, title 28, heading 23, subheading 18, large 16, body 14, small 12, tiny 11, label 11 in capitals, code. */
@@ -33,6 +33,7 @@ export function Text({
   center,
   style,
   maxFontSizeMultiplier,
+  children,
   ...rest
 }: Props) {
   const nested = use(InsideText);
@@ -40,21 +41,30 @@ export function Text({
   const ink = color ?? (nested ? undefined : 'text');
   const most = maxFontSizeMultiplier ?? growthOf(variant);
   return (
-    <InsideText value>
-      <NativeText
-        maxFontSizeMultiplier={size ? most : undefined}
-        {...rest}
-        style={atTextSize(
-          [
-            size && typeScale[size],
-            ink && { color: inks[ink] },
-            strong && { fontFamily: fonts.strong },
-            center && { textAlign: 'center' },
-            style,
-          ],
-          rest.allowFontScaling === false ? 1 : most,
-        )}
-      />
-    </InsideText>
+    <NativeText
+      maxFontSizeMultiplier={size ? most : undefined}
+      {...rest}
+      style={atTextSize(
+        [
+          size && variantStyles[size],
+          ink && inkStyles[ink],
+          strong && styles.strong,
+          center && styles.center,
+          style,
+        ],
+        rest.allowFontScaling === false ? 1 : most,
+      )}
+    >
+      {typeof children === 'object' ? (
+        <InsideText value>{children}</InsideText>
+      ) : (
+        children
+      )}
+    </NativeText>
   );
 }
+
+const styles = StyleSheet.create({
+  strong: { fontFamily: fonts.strong },
+  center: { textAlign: 'center' },
+});

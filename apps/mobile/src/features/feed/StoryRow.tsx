@@ -29,33 +29,31 @@ export function StoryRow({ story, nowMs, mine }: Props) {
       >
         <Avatar person={event.user} size={38} />
       </Touchable>
-      <View style={styles.body}>
-        <Text>
-          {names.map((name, at) => (
-            <Fragment key={at}>
-              {at > 0 && (at === names.length - 1 ? ' and ' : ', ')}
-              <Text strong>{name}</Text>
-            </Fragment>
-          ))}{' '}
-          {deedOf(story, nowMs)}
-        </Text>
-        <Text variant="small" color="muted">
-          {formatAgo(event.createdAt, nowMs)}
-        </Text>
-        <SubjectCard event={event} nowMs={nowMs} mine={mine} />
-      </View>
+      <Text>
+        {names.map((name, at) => (
+          <Fragment key={at}>
+            {at > 0 && (at === names.length - 1 ? ' and ' : ', ')}
+            <Text strong>{name}</Text>
+          </Fragment>
+        ))}
+        {` ${deedOf(story, nowMs)}`}
+      </Text>
+      <Text variant="small" color="muted">
+        {formatAgo(event.createdAt, nowMs)}
+      </Text>
+      <SubjectCard event={event} nowMs={nowMs} mine={mine} />
     </View>
   );
 }
 
+const PADDING = 14;
+
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
-    gap: 6,
-    paddingVertical: 14,
+    paddingLeft: sizes.target + 6,
+    paddingVertical: PADDING,
     borderBottomWidth: 1,
     borderColor: colors.line,
   },
-  avatar: { width: sizes.target, height: sizes.target },
-  body: { flex: 1 },
+  avatar: { position: 'absolute', top: PADDING, left: 0 },
 });

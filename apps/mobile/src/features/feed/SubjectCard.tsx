@@ -91,49 +91,50 @@ export function SubjectCard({ event, nowMs, mine }: Props) {
     event,
     nowMs,
   );
-  return (
-    <View style={[styles.card, fontScale > 1.4 && styles.stacked]}>
-      <Touchable
-        label={`${title}, ${detail}`}
-        onPress={() => router.navigate(link)}
-        style={[styles.subject, fontScale <= 1.4 && styles.grow]}
-      >
-        {width / fontScale >= ROOMY && (
-          <IconTile icon={icon} accent={accent} size={44} />
-        )}
-        <View style={styles.grow}>
-          <Text strong numberOfLines={2}>
-            {title}
-          </Text>
-          <Text variant="small" color={ink} numberOfLines={1}>
-            {detail}
-          </Text>
-        </View>
-        {chips !== undefined && <ChipAmount amount={chips} signed />}
-        {chips === undefined && !joinable && (
-          <Icon name="chevron-right" color="muted" />
-        )}
-      </Touchable>
-      {joinable && (
-        <Button
-          small
-          label={mine ? 'Added' : 'Me too'}
-          spokenLabel={
-            mine ? `Added: ${title}. Remove my interest` : `Me too: ${title}`
-          }
-          variant={mine ? 'secondary' : 'primary'}
-          onPress={() => setInterest(event.refId, !mine)}
-        />
+  const stacked = fontScale > 1.4;
+  const subject = (
+    <Touchable
+      label={`${title}, ${detail}`}
+      onPress={() => router.navigate(link)}
+      style={[styles.line, joinable ? !stacked && styles.grow : styles.card]}
+    >
+      {width / fontScale >= ROOMY && (
+        <IconTile icon={icon} accent={accent} size={44} />
       )}
+      <View style={styles.grow}>
+        <Text strong numberOfLines={2}>
+          {title}
+        </Text>
+        <Text variant="small" color={ink} numberOfLines={1}>
+          {detail}
+        </Text>
+      </View>
+      {chips !== undefined && <ChipAmount amount={chips} signed />}
+      {chips === undefined && !joinable && (
+        <Icon name="chevron-right" color="muted" />
+      )}
+    </Touchable>
+  );
+  if (!joinable) return subject;
+  return (
+    <View style={[styles.card, !stacked && styles.line, styles.pair]}>
+      {subject}
+      <Button
+        small
+        label={mine ? 'Added' : 'Me too'}
+        spokenLabel={
+          mine ? `Added: ${title}. Remove my interest` : `Me too: ${title}`
+        }
+        variant={mine ? 'secondary' : 'primary'}
+        onPress={() => setInterest(event.refId, !mine)}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
+    minHeight: 66,
     marginTop: 10,
     padding: 10,
     borderRadius: radii.control,
@@ -141,7 +142,7 @@ const styles = StyleSheet.create({
     borderColor: colors.line,
     backgroundColor: colors.card,
   },
-  stacked: { flexDirection: 'column', alignItems: 'stretch' },
-  subject: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  pair: { gap: space.sm },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   grow: { flex: 1 },
 });
