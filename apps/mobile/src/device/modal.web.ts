@@ -1,3 +1,5 @@
+import { afterPaint } from './afterPaint';
+
 export function onDismissKey(dismiss: () => void) {
   const onKeyDown = (event: KeyboardEvent) => {
     if (event.key === 'Escape') dismiss();
@@ -9,8 +11,10 @@ export function onDismissKey(dismiss: () => void) {
 
 export function suspendInput(covered: HTMLElement) {
   const focused = document.activeElement;
-  covered.inert = true;
+  // This restyles all that is covered, which must not hold up the cover's first frame.
+  const cancel = afterPaint(() => (covered.inert = true));
   return () => {
+    cancel();
     covered.inert = false;
     if (covered.isConnected && focused instanceof HTMLElement)
       focused.focus({ preventScroll: true });

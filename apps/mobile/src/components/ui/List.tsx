@@ -3,6 +3,7 @@ import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/tokens';
 import { Refresher } from '@/device/Refresher';
+import { useArrived } from './Arrival';
 import { useBottomClearance } from './bottomClearance';
 import { FlashList } from './largeParts';
 import { Spinner } from './Spinner';
@@ -32,10 +33,12 @@ export function List<Item>({
   ...list
 }: Props<Item>) {
   const clearance = useBottomClearance();
+  if (!useArrived()) return null;
   return (
     <FlashList
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
+      drawDistance={DRAW_DISTANCE}
       onEndReachedThreshold={1}
       // New rows at the top should show, unless a list asks to keep its place.
       maintainVisibleContentPosition={STAY_AT_TOP}
@@ -58,6 +61,8 @@ export function List<Item>({
   );
 }
 
+/** The library's default on a phone. In a browser it would draw twice as far ahead. */
+const DRAW_DISTANCE = 250;
 const STAY_AT_TOP = { disabled: true };
 
 const styles = StyleSheet.create({ more: { padding: space.lg } });

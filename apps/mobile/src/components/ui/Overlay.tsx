@@ -96,7 +96,7 @@ function LayerView({ layer, covered }: { layer: Layer; covered: boolean }) {
     return () => clearTimeout(timer);
   }, [id, leaving]);
   return (
-    <Plane covered={covered}>
+    <Plane covered={covered} leaving={leaving}>
       <OverlayLeaving value={leaving}>{content}</OverlayLeaving>
     </Plane>
   );
@@ -104,9 +104,12 @@ function LayerView({ layer, covered }: { layer: Layer; covered: boolean }) {
 
 function Plane({
   covered,
+  leaving,
   children,
 }: {
   covered: boolean;
+  /** Lets touches through. A plane that is only covered gets none anyway. */
+  leaving?: boolean;
   children: ReactNode;
 }) {
   const view = useRef<View>(null);
@@ -119,11 +122,11 @@ function Plane({
       ref={view}
       aria-hidden={covered}
       collapsable={false}
-      style={[StyleSheet.absoluteFill, covered && styles.covered]}
+      style={[StyleSheet.absoluteFill, leaving && styles.untouchable]}
     >
       {children}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ covered: { pointerEvents: 'none' } });
+const styles = StyleSheet.create({ untouchable: { pointerEvents: 'none' } });

@@ -2,6 +2,7 @@ import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { space } from '@/constants/tokens';
 import { Refresher } from '@/device/Refresher';
+import { useArrived } from './Arrival';
 import { useBottomClearance } from './bottomClearance';
 
 interface Props {
@@ -13,6 +14,7 @@ interface Props {
 /** A screen's scrolling content, with the gutter, 20 between children, and room for the bars below. */
 export function ScrollBody({ onRefresh, ref, children }: Props) {
   const clearance = useBottomClearance();
+  if (!useArrived()) return null;
   return (
     <ScrollView
       ref={ref}

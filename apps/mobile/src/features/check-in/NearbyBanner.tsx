@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
@@ -12,7 +12,8 @@ import { useCheckInFlow } from './useCheckInFlow';
 import { useNearby } from './useNearby';
 
 export function NearbyBanner() {
-  const here = useNearby();
+  // A check-in takes the banner away, and laying the tab out again must not hold up the result.
+  const here = useDeferredValue(useNearby());
   const flow = useCheckInFlow();
   const [choosing, setChoosing] = useState(false);
   if (choosing && here.length === 0) setChoosing(false);

@@ -2,6 +2,7 @@ import type { Opportunity } from '@yvo/contract';
 import { metresOutside } from '@yvo/rules';
 import { useRef, useState } from 'react';
 import { toast } from '@/components/ui/toast';
+import { afterPaint } from '@/device/afterPaint';
 import { findFix, isFresh, type Fix } from '@/device/location';
 import { failureMessage } from '@/lib/failure';
 import { now } from '@/stores/clock';
@@ -76,7 +77,7 @@ export function useCheckInFlow() {
           capturedAt: time,
         }
       : { kind: 'claim' as const, opportunityId, createdAt: time };
-    const id = await enqueue(draft);
+    const id = await enqueue(draft, afterPaint);
     return {
       stage: 'sent',
       opportunity,

@@ -16,6 +16,7 @@ import { PurchaseRecovery } from '@/features/shop/PurchaseRecovery';
 import { useSession } from '@/stores/session';
 import { startApp } from '@/sync/account';
 import { AccountGate } from './AccountGate';
+import { LoadAhead } from './LoadAhead';
 import { OfflineStrip } from './OfflineStrip';
 import { ScreenStack } from './ScreenStack';
 
@@ -60,6 +61,7 @@ export function RootLayout() {
             <ScreenStack />
           </UnderHeader>
           <PurchaseRecovery />
+          <LoadAhead />
         </AccountGate>
       </UiRoot>
       <Arrivals />

@@ -1,5 +1,6 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { StyleSheet, View } from 'react-native';
+import { Arrival } from '@/components/ui/Arrival';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -20,7 +21,9 @@ export function TabsLayout() {
     <Tabs
       tabBar={(props) => <TabBar {...props} />}
       screenLayout={({ children }) => (
-        <HideWhenBlurred>{children}</HideWhenBlurred>
+        <HideWhenBlurred>
+          <Arrival>{children}</Arrival>
+        </HideWhenBlurred>
       )}
       screenOptions={{ headerShown: false }}
     >

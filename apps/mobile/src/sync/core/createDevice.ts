@@ -148,12 +148,19 @@ export function createDevice(options: DeviceOptions) {
 
     signIn: (credentials: Credentials) => account.signIn(credentials),
 
-    /** Saves an action and resolves with its id. Rejects, with a message to show, only when it could not be saved. */
-    async enqueue(draft: Draft): Promise<string> {
+    /**
+     * Saves an action and resolves with its id. Rejects, with a message to show, only when it could not be saved.
+     * `whenToSend` lets a screen draw its answer before the request is made.
+     */
+    async enqueue(
+      draft: Draft,
+      whenToSend: (send: () => void) => void = (send) => send(),
+    ): Promise<string> {
       const item = stampDraft(draft, draft.id ?? stores.newId(), clock.now());
       await outbox.add(item);
-      if (isSwipeItem(item)) worker?.nudge();
-      else void worker?.runNow();
+      whenToSend(() =>
+        isSwipeItem(item) ? worker?.nudge() : worker?.runNow(),
+      );
       return item.id;
     },
 

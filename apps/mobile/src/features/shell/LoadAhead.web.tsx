@@ -1,0 +1,42 @@
+import { ctx as routes } from 'expo-router/_ctx';
+import { useEffect } from 'react';
+import { partsToLoadAhead } from '@/components/ui/largeParts.web';
+import { useMe } from '@/stores/mirror';
+
+/** The first screen comes first. */
+const HEAD_START_MS = 1000;
+const BETWEEN_FILES_MS = 20;
+
+const pause = (ms: number) => new Promise((done) => setTimeout(done, ms));
+
+const routesIn = (group: string) =>
+  routes
+    .keys()
+    .filter((file) => file.startsWith(`./(${group})/`))
+    .map((file) => (): unknown => routes(file));
+
+async function loadAhead(role: string, signal: AbortSignal) {
+  // Until the app is saved, this would compete for a poor connection.
+  await navigator.serviceWorker?.ready;
+  await pause(HEAD_START_MS);
+  for (const load of [
+    ...partsToLoadAhead,
+    ...['tabs', role, 'app'].flatMap(routesIn),
+  ]) {
+    if (signal.aborted) return;
+    await load();
+    await pause(BETWEEN_FILES_MS);
+  }
+}
+
+/** Runs the account's other screens' files one by one. A screen that has to wait for its file is held back by React for 300 ms. */
+export function LoadAhead() {
+  const role = useMe()?.role;
+  useEffect(() => {
+    const stop = new AbortController();
+    // A file that fails here is fetched again when its screen opens.
+    if (role) loadAhead(role, stop.signal).catch(() => undefined);
+    return () => stop.abort();
+  }, [role]);
+  return null;
+}
