@@ -50,6 +50,17 @@ export interface VerifyReply {
   userId: string;
 }
 
+/** `POST /auth/revoke`. */
+export interface RevokeRequest {
+  /** The token's SHA-256, in hexadecimal. */
+  tokenHash: string;
+}
+
+export interface RevokeReply {
+  /** The device should erase what it still holds for the session's account. */
+  accountDeleted: boolean;
+}
+
 /** `PUT /me/profile`. */
 export interface ProfileInput {
   handle: string;

@@ -11,6 +11,7 @@ const PUBLIC = [
   'GET /images/:id',
   'GET /server',
   'POST /auth/code',
+  'POST /auth/revoke',
   'POST /auth/verify',
 ];
 // Swagger serves the reference page itself, outside the controllers.

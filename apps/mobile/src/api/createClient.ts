@@ -38,8 +38,6 @@ export interface Client {
 
 const BEARER = 'Bearer ';
 
-export const bearer = (token: string) => ({ Authorization: BEARER + token });
-
 export function createClient(baseUrl: string): Client {
   const api = axios.create({ baseURL: baseUrl, timeout: TIMEOUT_MS });
   let watcher: ClientWatcher | undefined;
@@ -48,7 +46,7 @@ export function createClient(baseUrl: string): Client {
   api.interceptors.request.use(
     (config) => {
       const token = watcher?.token();
-      if (token) config.headers.set(bearer(token), false);
+      if (token) config.headers.setAuthorization(BEARER + token);
       return config;
     },
     null,

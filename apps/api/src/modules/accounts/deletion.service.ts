@@ -51,7 +51,7 @@ export class DeletionService implements OnModuleInit {
         .update(users)
         .set({ deletedAt: this.clock.iso(), authId: null })
         .where(eq(users.id, userId));
-      await this.sessions.endAll(tx, userId);
+      this.sessions.closeDeleted(tx, userId);
       await this.social.hide(tx, userId);
       return me;
     });

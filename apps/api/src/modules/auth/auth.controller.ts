@@ -1,8 +1,8 @@
 import { Body, Controller, HttpCode, Ip, Post, Req } from '@nestjs/common';
-import type { VerifyReply } from '@yvo/contract';
+import type { RevokeReply, VerifyReply } from '@yvo/contract';
 import { Access, type SignedInRequest } from '../../common/access';
 import { AuthService } from './auth.service';
-import { CodeDto, VerifyDto } from './dto/auth.dto';
+import { CodeDto, RevokeDto, VerifyDto } from './dto/auth.dto';
 import { SessionsService } from './sessions.service';
 
 @Controller('auth')
@@ -32,5 +32,13 @@ export class AuthController {
   @HttpCode(204)
   signOut(@Req() request: SignedInRequest): Promise<void> {
     return this.sessions.end(request.tokenHash);
+  }
+
+  // Public, because the device has erased the token itself.
+  @Post('revoke')
+  @Access('public')
+  @HttpCode(200)
+  revoke(@Body() { tokenHash }: RevokeDto): Promise<RevokeReply> {
+    return this.sessions.revoke(Buffer.from(tokenHash, 'hex'));
   }
 }

@@ -1,11 +1,12 @@
 import { Injectable } from '@nestjs/common';
+import type { RevokeReply } from '@yvo/contract';
 import { eq, sql } from 'drizzle-orm';
 import { hash, randomBytes } from 'node:crypto';
 import type { Account } from '../../common/access';
 import { Clock } from '../../common/clock';
 import { batched } from '../../database/batched';
 import { Database, type Queries, type Tx } from '../../database/database';
-import { sessions } from '../../database/schema/accounts';
+import { sessions, users } from '../../database/schema/accounts';
 import { statement } from '../../database/statement';
 import { LiveUpdates } from '../realtime/live-updates';
 
@@ -58,6 +59,23 @@ export class SessionsService {
       await tx.orm.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
       tx.afterCommit(() => this.live.closeSession(tokenHash));
     });
+  }
+
+  /** Safe to repeat. An unknown hash gets the same reply as a session that has just ended. */
+  async revoke(digest: Buffer): Promise<RevokeReply> {
+    const tokenHash = digest.toString('base64url');
+    const [owner] = await this.db.orm
+      .select({ deletedAt: users.deletedAt })
+      .from(sessions)
+      .innerJoin(users, eq(users.id, sessions.userId))
+      .where(eq(sessions.tokenHash, tokenHash));
+    if (owner && !owner.deletedAt) await this.end(tokenHash);
+    return { accountDeleted: Boolean(owner?.deletedAt) };
+  }
+
+  /** A deleted account's sessions let nobody in. Their rows stay, so that `revoke` can tell each of its devices. */
+  closeDeleted(tx: Tx, userId: string): void {
+    tx.afterCommit(() => this.live.closeAccount(userId));
   }
 
   async endAll(tx: Tx, userId: string): Promise<void> {

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { KeyValueStorage } from '@/device/ports';
 import { createClock } from './clock';
+import { createEndedSessions } from './endedSessions';
 import {
   isErasable,
   mirrorPrefix,
@@ -62,6 +63,7 @@ export function createStores({ storage, deviceTime, newId }: StoreOptions) {
     mirror,
     outbox,
     saved,
+    endedSessions: createEndedSessions(storage),
     newId,
 
     async openAccount(userId: string) {

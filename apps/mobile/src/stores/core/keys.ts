@@ -6,6 +6,7 @@ const SAVED = 'yvo.saved.';
 const OUTBOX = 'yvo.outbox.';
 
 export const CLOCK_KEY = 'yvo.clock';
+export const ENDED_SESSION = 'yvo.ended.';
 
 export const mirrorPrefix = (userId: string) =>
   `${MIRROR}${MIRROR_FORMAT}.${userId}.`;

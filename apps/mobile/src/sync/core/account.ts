@@ -1,19 +1,21 @@
-import { bearer, type Client } from '@/api/createClient';
+import type { Client } from '@/api/createClient';
 import type { Credentials, Keychain } from '@/device/ports';
 import type { Stores } from '@/stores/core/createStores';
 import { createTurns } from '@/lib/inTurn';
+import type { Revoker } from './revoker';
 
 interface AccountParts {
   stores: Stores;
   client: Client;
   keychain: Keychain;
+  revoker: Revoker;
   /** Starts syncing as an account, and returns what stops it. */
   startSync(credentials: Credentials): () => void;
 }
 
 /** Who is signed in. Changes happen one at a time, and syncing stops before the token changes. */
 export function createAccount(parts: AccountParts) {
-  const { stores, client, keychain } = parts;
+  const { stores, client, keychain, revoker } = parts;
   const inTurn = createTurns();
   let current: (Credentials & { stopSync?: () => void }) | undefined;
 
@@ -38,14 +40,17 @@ export function createAccount(parts: AccountParts) {
     await stores.closeAccount();
   }
 
-  async function end(expired: boolean) {
-    const token = current?.token;
+  /** After a 401 the server has nothing to revoke, but it says whether the account was deleted. */
+  async function end(session: Credentials, expired = false) {
     await leave(expired);
+    await revoker.note(session);
     // Another tab may have signed in since, and what is stored is then its own.
     const stored = await readStored();
-    if (stored && stored.token !== token) return;
-    await keychain.clear();
-    await stores.eraseMirrors();
+    if (!stored || stored.token === session.token) {
+      await keychain.clear();
+      await stores.eraseMirrors();
+    }
+    revoker.send();
   }
 
   client.watch({
@@ -56,7 +61,7 @@ export function createAccount(parts: AccountParts) {
     },
     onUnauthorized: (token) =>
       void inTurn(async () => {
-        if (token === current?.token) await end(true);
+        if (token === current?.token) await end(current, true);
       }),
   });
 
@@ -73,7 +78,7 @@ export function createAccount(parts: AccountParts) {
 
     signIn: ({ token, userId }: Credentials) =>
       inTurn(async () => {
-        if (current) await end(false);
+        if (current) await end(current);
         await keychain.write({ token, userId });
         await enter({ token, userId });
       }),
@@ -82,12 +87,9 @@ export function createAccount(parts: AccountParts) {
     signOut: ({ deleted = false } = {}) =>
       inTurn(async () => {
         if (!current) return;
-        const { token, userId } = current;
-        await end(false);
-        if (deleted) return stores.eraseOutbox(userId);
-        client.api
-          .post('/auth/sign-out', undefined, { headers: bearer(token) })
-          .catch(() => undefined);
+        const session = current;
+        await end(session);
+        if (deleted) await stores.eraseOutbox(session.userId);
       }),
 
     /** Stops without signing out, as when the process ends. */

@@ -14,6 +14,7 @@ import { createLivePatches } from './livePatches';
 import { createPuller, VIEW } from './puller';
 import { createPusher } from './pusher';
 import { createRefusals } from './refusals';
+import { createRevoker } from './revoker';
 import type { SocketTransports } from './socket';
 import type { Source } from './source';
 import type { Timing } from './timing';
@@ -41,6 +42,7 @@ export function createDevice(options: DeviceOptions) {
   const live = createEmitter<LiveEvents>();
   const refusals = createRefusals();
   const puller = createPuller(client.api, stores);
+  const revoker = createRevoker(client.api, stores, timing);
   let worker: Worker | undefined;
   let link: ReturnType<typeof keepConnected> | undefined;
   let watchers: Unsubscribe[] = [];
@@ -66,6 +68,7 @@ export function createDevice(options: DeviceOptions) {
 
   const account = createAccount({
     ...options,
+    revoker,
     startSync({ token }) {
       worker = createWorker({ stores, push, puller, sources, timing });
       link = keepConnected(stores, worker, {
@@ -93,6 +96,7 @@ export function createDevice(options: DeviceOptions) {
         connected = now;
         link?.networkChanged();
         connection.setState({ online: now });
+        if (now) revoker.send();
       }),
       options.watchForeground((foreground) => {
         connection.setState({ foreground });
@@ -139,10 +143,12 @@ export function createDevice(options: DeviceOptions) {
       watchers = watchDevice();
       await clock.load();
       await account.restore();
+      revoker.start();
     },
 
     async stop() {
       for (const unsubscribe of watchers.splice(0)) unsubscribe();
+      revoker.stop();
       await account.suspend();
     },
 
