@@ -7,5 +7,6 @@ import { ClaimsService } from './claims.service';
   imports: [CheckInsModule],
   controllers: [AttendanceController],
   providers: [ClaimsService],
+  exports: [ClaimsService],
 })
 export class AttendanceModule {}

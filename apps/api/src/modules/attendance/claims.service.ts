@@ -1,5 +1,6 @@
-import { Injectable } from '@nestjs/common';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { links } from '@yvo/contract';
+import { MINUTE_MS } from '@yvo/rules';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Staff } from '../../common/access';
 import { conflict, notFound } from '../../common/api-error';
@@ -12,6 +13,7 @@ import { selectFacts } from '../check-ins/check-in-facts';
 import { CheckInPayout } from '../check-ins/check-in-payout';
 import { CheckInsService } from '../check-ins/check-ins.service';
 import { DecisionLog } from '../decisions/decision-log';
+import { Jobs } from '../jobs/jobs';
 import { Notifier } from '../notifications/notifier';
 import { LiveUpdates } from '../realtime/live-updates';
 
@@ -19,7 +21,7 @@ type Decider = Pick<Staff, 'id' | 'partnerId'>;
 
 /** Staff answer "I was there". They can only answer: a claim always starts with the member. */
 @Injectable()
-export class ClaimsService {
+export class ClaimsService implements OnModuleInit {
   constructor(
     private readonly db: Database,
     private readonly checkIns: CheckInsService,
@@ -27,7 +29,15 @@ export class ClaimsService {
     private readonly decisions: DecisionLog,
     private readonly notifier: Notifier,
     private readonly live: LiveUpdates,
+    private readonly jobs: Jobs,
   ) {}
+
+  onModuleInit(): void {
+    // For a claim that was made while its opportunity was being cancelled.
+    this.jobs.every('lapse-claims', MINUTE_MS, () =>
+      this.db.transaction((tx) => this.lapse(tx)),
+    );
+  }
 
   confirm(staff: Decider, id: string): Promise<void> {
     return this.db.transaction(async (tx) => {
@@ -48,6 +58,28 @@ export class ClaimsService {
       await this.checkIns.tellRefusal(tx, claim, 'not_allowed', facts.title);
       tx.afterCommit(() => this.live.changed(claim.userId, 'checkIns'));
     });
+  }
+
+  /** Refuses the claims that wait on a cancelled opportunity, or on any, and tells their members. */
+  async lapse(tx: Tx, opportunityId?: string): Promise<void> {
+    const { id, userId, method } = checkIns;
+    const lapsed = await tx.orm
+      .update(checkIns)
+      .set({ status: 'rejected', rejectCode: 'cancelled' })
+      .from(opportunities)
+      .where(
+        and(
+          eq(checkIns.status, 'pending'),
+          eq(opportunities.id, checkIns.opportunityId),
+          eq(opportunities.status, 'cancelled'),
+          opportunityId ? eq(opportunities.id, opportunityId) : undefined,
+        ),
+      )
+      .returning({ id, userId, method, title: opportunities.title });
+    for (const claim of lapsed) {
+      await this.checkIns.tellRefusal(tx, claim, 'cancelled', claim.title);
+      tx.afterCommit(() => this.live.changed(claim.userId, 'checkIns'));
+    }
   }
 
   private async decide(

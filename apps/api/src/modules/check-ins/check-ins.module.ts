@@ -21,9 +21,7 @@ import { CheckInPayout } from './check-in-payout';
 import { CheckInsController } from './check-ins.controller';
 import { CheckInsService } from './check-ins.service';
 import { PlainCheckIns } from './plain-check-ins';
-import { readCheckIns } from './read-check-ins';
-
-const MIRRORED_CHECK_INS = 50;
+import { readMirroredCheckIns } from './read-check-ins';
 
 const ITEM_FIELDS = {
   checkin: {
@@ -62,7 +60,7 @@ export class CheckInsModule implements OnModuleInit {
         item.kind === 'checkin' ? this.plain.accept(member, item) : null,
     );
     this.pull.provide('checkIns', (queries, member) =>
-      readCheckIns(queries, member.id, { limit: MIRRORED_CHECK_INS }),
+      readMirroredCheckIns(queries, member.id),
     );
     this.jobs.every('erase-check-in-positions', HOUR_MS, () =>
       this.checkIns.eraseOldPositions(),

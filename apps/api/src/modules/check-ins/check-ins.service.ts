@@ -32,8 +32,6 @@ import {
 
 // An hour short of 30 days, since the job runs hourly.
 const KEEP_POSITION_MS = 30 * DAY_MS - 60 * MINUTE_MS;
-/** After this long the member has left the result screen, so a refusal is sent to them. */
-const LATER_SYNC_MS = MINUTE_MS;
 
 const insertRow = statement<NewRow>(
   (p) => sql`${insertCheckIn(p)} on conflict (id) do nothing returning id`,
@@ -85,7 +83,8 @@ export class CheckInsService {
       await this.askStaff(tx, opportunityId, facts);
       return ACCEPTED;
     }
-    if (now.getTime() - Date.parse(madeAt(item)) > LATER_SYNC_MS)
+    // The member may have left the result screen. A duplicate costs them nothing.
+    if (rejectCode !== 'duplicate')
       await this.tellRefusal(tx, row, rejectCode, facts.title);
     return rejected(rejectCode);
   }

@@ -4,6 +4,8 @@ import { readTimeCursor, toPage } from '../../common/paging';
 import type { Queries } from '../../database/database';
 import { statement } from '../../database/statement';
 
+const MIRRORED = { newest: 50, olderUnpaid: 200 };
+
 // A claim lapses when its opportunity is cancelled.
 const LAPSED = sql`c.status = 'pending' and o.status = 'cancelled'`;
 
@@ -22,6 +24,18 @@ const selectPage = statement<
   describe(sql`
     select * from check_ins where user_id = ${p.userId} and (captured_at, id) < (${p.cursorAt}, ${p.cursorId})
     order by captured_at desc, id desc limit ${p.take}`),
+);
+
+const selectOlderUnpaid = statement<
+  { userId: string; cursorAt: string; cursorId: string },
+  CheckIn
+>((p) =>
+  describe(sql`
+    select * from check_ins unpaid
+    where user_id = ${p.userId} and status <> 'accepted' and (captured_at, id) < (${p.cursorAt}, ${p.cursorId})
+      and not exists (
+        select from check_ins where user_id = ${p.userId} and opportunity_id = unpaid.opportunity_id and status = 'accepted')
+    order by captured_at desc, id desc limit ${MIRRORED.olderUnpaid}`),
 );
 
 const selectOne = statement<{ userId: string; id: string }, CheckIn>((p) =>
@@ -46,6 +60,20 @@ export async function readCheckIns(
     take: limit + 1,
   });
   return toPage(rows, limit, byCaptureTime);
+}
+
+/** The first page, then older ones that wait or were refused: the ledger tells of the rest, and nothing else tells of these. */
+export async function readMirroredCheckIns(
+  queries: Queries,
+  userId: string,
+): Promise<Page<CheckIn>> {
+  const page = await readCheckIns(queries, userId, { limit: MIRRORED.newest });
+  if (page.nextCursor === null) return page;
+  const unpaid = await queries.all(selectOlderUnpaid, {
+    userId,
+    ...readTimeCursor(page.nextCursor, 'newest'),
+  });
+  return { ...page, items: [...page.items, ...unpaid] };
 }
 
 export const readCheckIn = (queries: Queries, userId: string, id: string) =>

@@ -1,3 +1,4 @@
+import { links } from '@yvo/contract';
 import { useEffect } from 'react';
 import { toast } from '@/components/ui/toast';
 import { push } from '@/device/push';
@@ -29,6 +30,9 @@ function open({ id, target }: PushMessage) {
   openTarget(target);
 }
 
+const isOnScreen = ({ target }: PushMessage) =>
+  [...watchedResults].some((id) => target === links.checkIn(id));
+
 /** Tells the member of what arrives: notifications, reminders and refusals. Mount it once, at the root. */
 export function Arrivals() {
   const status = useSession((session) => session.status);
@@ -50,12 +54,13 @@ function ForMember() {
         if (notification.type === 'event_reminder') return;
         attempt(push.deliver(notification));
       }),
-      push.onReceive((message) =>
+      push.onReceive((message) => {
+        if (isOnScreen(message)) return;
         toast.info(message.title, {
           description: message.body,
           onPress: () => open(message),
-        }),
-      ),
+        });
+      }),
       onRejected(({ item, result }) => {
         if (watchedResults.has(item.id)) return;
         const about = readCollection('opportunities').find(

@@ -7,6 +7,7 @@ import { AppState } from 'react-native';
 import { api } from '@/api/client';
 import { NOTHING_HELD } from '@/sync/core/merge';
 import { stores } from '@/stores/instance';
+import { useSyncResult } from '@/stores/outbox';
 import { signIn, signOut } from '@/sync/account';
 import { enqueue } from '@/sync/outbox';
 import { system } from '@/testing/fakeNotifications';
@@ -141,6 +142,25 @@ it('shows an arrival as a toast in front, and through the system behind', async 
   expect(stores.outbox.unanswered()).toMatchObject([
     { kind: 'read', notificationIds: ['later'] },
   ]);
+});
+
+it('does not repeat, as a toast, the refusal that a check-in screen is showing', async () => {
+  function OnCheckInScreen() {
+    useSyncResult('shown');
+    return <Arrivals />;
+  }
+  renderUi(<OnCheckInScreen />);
+  const refusal = (id: string) =>
+    arrive({
+      ...streak,
+      id,
+      title: `Refused ${id}`,
+      target: `/check-in/${id}`,
+    });
+  await refusal('earlier');
+  await refusal('shown');
+  expect(await screen.findByText('Refused earlier')).toBeTruthy();
+  expect(screen.queryByText('Refused shown')).toBeNull();
 });
 
 it('follows the notification that launched the app, once', async () => {
