@@ -75,6 +75,42 @@ test('Impact adds up, and its service record prints and exports', async ({
   );
 });
 
+test('offline, a long service record has whole totals and says that there is more', async ({
+  api,
+  openPhone,
+}) => {
+  const member = await api.make.member();
+  for (let n = 0; n < 53; n++)
+    await api.sync(member, checkInItem(api, await onNow(api)));
+  const phone = await openPhone({ as: member, path: links.impact });
+  const { page } = phone;
+  const count = page.getByText('Showing your newest 50 of 53.');
+  await expect(count).toBeVisible();
+  await phone.goOffline();
+  await expect(page.getByText('Connect to print or share')).toBeVisible();
+  await expect(page.getByRole('group', { name: 'All time' })).toContainText(
+    '106Hours53Attended',
+  );
+  await count.scrollIntoViewIfNeeded();
+  await phone.screenshot('impact-offline');
+  await page.setViewportSize(SMALL_SCREEN);
+  await count.scrollIntoViewIfNeeded();
+  await phone.screenshot('impact-offline-small');
+
+  const more = page.getByRole('button', { name: 'Try again' });
+  await expect(async () => {
+    await page.getByText('Riverbank clean-up').last().scrollIntoViewIfNeeded();
+    await page.mouse.move(160, 400);
+    await page.mouse.wheel(0, 2000);
+    await expect(more).toBeInViewport({ timeout: 1000 });
+  }).toPass();
+  await expect(page.getByText('Connect to see more.')).toBeVisible();
+  await phone.screenshot('impact-offline-end-small');
+  await phone.goOnline();
+  await more.tap();
+  await expect(count).toHaveCount(0);
+});
+
 test('Progress charts the weeks with a text equivalent, and the streak holds in any time zone', async ({
   api,
   openPhone,

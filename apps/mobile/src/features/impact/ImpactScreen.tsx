@@ -11,6 +11,7 @@ import { Card } from '@/components/ui/Card';
 import { Figure } from '@/components/ui/Figure';
 import { GroupLabel } from '@/components/ui/GroupLabel';
 import { List } from '@/components/ui/List';
+import { MoreRows } from '@/components/ui/MoreRows';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Inline, Stack } from '@/components/ui/Stack';
@@ -51,13 +52,18 @@ export function ImpactScreen() {
                   color="gold"
                 />
                 <RecordActions empty={record.rows.length === 0} />
+                {record.hasMore && (
+                  <Text variant="small" color="muted">
+                    {`Showing your newest ${formatNumber(record.rows.length)} of ${formatNumber(impact.allTime.attended)}. The totals above count them all.`}
+                  </Text>
+                )}
               </Stack>
             )}
           </UntilLoaded>
         }
         onRefresh={() => refresh('impact', 'serviceRecord')}
         onEndReached={record.loadMore}
-        loadingMore={record.loading}
+        ListFooterComponent={<MoreRows pages={record} />}
       />
     </Screen>
   );
