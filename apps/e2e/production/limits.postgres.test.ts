@@ -126,6 +126,51 @@ test('an account past its requests a minute gets 429, and another account does n
     .expect(200);
 });
 
+const askToBeFriends = (asker, { handle }) =>
+  call(server, asker).post('/friendships').send({ handle });
+
+test('friend requests stop at the limit for a day, which the 429 names', async () => {
+  const others = [];
+  for (let n = 0; n <= LIMITS.friendRequestsPerDay; n++)
+    others.push(await make.member());
+  const replies = await Promise.all(
+    others.map((other) => askToBeFriends(member, other)),
+  );
+  expect(replies.filter(({ ok }) => !ok)).toMatchObject([
+    {
+      status: 429,
+      body: {
+        message: expect.stringContaining(`${LIMITS.friendRequestsPerDay}`),
+      },
+    },
+  ]);
+}, 60_000);
+
+test('of many requests accepted at once, only one becomes the last friend allowed', async () => {
+  for (let n = 1; n < LIMITS.friends; n++)
+    await make.friends(member, await make.member());
+  const requests = [];
+  for (let n = 0; n < 10; n++)
+    requests.push((await askToBeFriends(await make.member(), member)).body);
+  const replies = await Promise.all(
+    requests.map(({ id }) =>
+      call(server, member).post(`/friendships/${id}/accept`),
+    ),
+  );
+  const refusal = {
+    status: 429,
+    body: {
+      code: 'too_many_friends',
+      message: expect.stringContaining(`${LIMITS.friends}`),
+    },
+  };
+  expect(replies.filter(({ ok }) => !ok)).toMatchObject(Array(9).fill(refusal));
+  expect(await askToBeFriends(member, await make.member())).toMatchObject(
+    refusal,
+  );
+  await call(server, member).get('/feed').expect(200);
+}, 120_000);
+
 test('codes stop at the limit for a contact, then at the limit for an address', async () => {
   const ask = (n) =>
     call(server)

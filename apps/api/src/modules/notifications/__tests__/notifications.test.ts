@@ -6,7 +6,7 @@ import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { resolve } from 'node:path';
 import { promisify } from 'node:util';
-import { opportunities, swipes } from '../../../database/schema/opportunities';
+import { opportunities } from '../../../database/schema/opportunities';
 import type { TestAccount } from '../../../testing/fixtures';
 import { notify } from '../../../testing/notify';
 import { startTestApi, type TestApi } from '../../../testing/test-api';
@@ -208,18 +208,14 @@ describe('new opportunities', () => {
 });
 
 describe('reminders', () => {
-  async function swiper(
-    opportunityId: string,
-    values: Partial<typeof swipes.$inferInsert> = {},
-  ) {
+  async function swiper(opportunityId: string, direction = 'interest') {
     const member = await api.make.member();
-    await api.db.orm.insert(swipes).values({
-      id: randomUUID(),
-      userId: member.id,
+    const createdAt = api.clock.iso();
+    await api.sync(member, {
+      kind: 'swipe',
       opportunityId,
-      direction: 'interest',
-      createdAt: api.clock.iso(),
-      ...values,
+      direction,
+      createdAt,
     });
     return member;
   }
@@ -231,8 +227,13 @@ describe('reminders', () => {
       startAt: `${year}-01-09T16:00:00.000Z`,
     });
     const keen = await swiper(id);
-    const passed = await swiper(id, { direction: 'pass' });
-    const withdrawn = await swiper(id, { removedAt: api.clock.iso() });
+    const passed = await swiper(id, 'pass');
+    const withdrawn = await swiper(id);
+    await api.sync(withdrawn, {
+      kind: 'unswipe',
+      opportunityId: id,
+      createdAt: api.clock.iso(),
+    });
 
     await after(HOUR_MS + 50 * MINUTE_MS);
     expect(await titlesOf(keen)).toEqual([]);
@@ -256,14 +257,15 @@ describe('reminders', () => {
 
   it('come again for a new time, and not for a cancelled opportunity', async () => {
     const moved = await api.make.opportunity({ startsInMs: 3 * HOUR_MS });
-    const cancelled = await api.make.opportunity({
-      startsInMs: 3 * HOUR_MS,
-      status: 'cancelled',
-    });
+    const cancelled = await api.make.opportunity({ startsInMs: 3 * HOUR_MS });
     const [member, letDown] = [
       await swiper(moved.id),
       await swiper(cancelled.id),
     ];
+    await api.db.orm
+      .update(opportunities)
+      .set({ status: 'cancelled' })
+      .where(eq(opportunities.id, cancelled.id));
     await after(HOUR_MS + MINUTE_MS);
     await api.db.orm
       .update(opportunities)
