@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { balanceOf, issuedCode } from '../../api/src/testing/shop-steps';
+import { loseNextReply } from '../support/lose-reply';
 import { cameraSeeing } from '../support/qr';
 import { button, qrOn } from '../support/shop';
 import { expect, test } from '../support/test';
@@ -97,11 +98,7 @@ test('a failed network is never called an unknown code, and a lost confirmation 
   await expect(page.getByText("That code isn't")).toHaveCount(0);
 
   await button(page, 'Look up').tap();
-  await page.route(
-    '**/verify',
-    (route) => route.fetch().then(() => route.abort()),
-    { times: 1 },
-  );
+  await loseNextReply(page, '**/verify');
   await button(page, 'Confirm and hand over').tap();
   await expect(page.getByRole('dialog')).toContainText(
     "Can't reach the server",

@@ -107,6 +107,18 @@ export interface PartnerWithStaff extends PartnerSummary {
   staff: StaffAccount[];
 }
 
+/** `GET /moderation/partners/:id/listings`: a reward or pathway that can be taken down. */
+export interface LiveListing {
+  kind: 'reward' | 'pathway';
+  id: string;
+  title: string;
+  description: string;
+  /** Null for a pathway. */
+  cost: number | null;
+  paused: boolean;
+  createdAt: IsoTime;
+}
+
 export const DECISION_ACTIONS = [
   'approved',
   'rejected',

@@ -5,6 +5,16 @@ import type { PathwayStatus, TaskKind } from './pathway';
 import type { RedemptionStatus, RewardContent, RewardStatus } from './shop';
 import type { Tag } from './tags';
 
+/** A create or a restock that repeats a device-made `id` happens once. */
+export interface Retryable {
+  id?: string;
+}
+
+/** `POST /partner/rewards/:id/restock`. */
+export interface Restock extends Retryable {
+  quantity: number;
+}
+
 type OptionalContent = 'capacity' | 'checkInRadiusM';
 
 /** `POST /partner/opportunities`. A PATCH takes any part of it. */
@@ -97,7 +107,11 @@ export type OwnOpportunity = Owned<'opportunity'> &
     publishedAt: IsoTime | null;
   };
 export type OwnReward = Owned<'reward'> &
-  Listing<RewardStatus> & { stock: number };
+  Listing<RewardStatus> & {
+    stock: number;
+    /** The stock before any sales. */
+    supplied: number;
+  };
 export type OwnPathway = Owned<'pathway'> & Listing<PathwayStatus>;
 export type OwnOrganisation = Owned<'partner'> & { verified: boolean };
 

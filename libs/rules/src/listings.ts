@@ -6,6 +6,7 @@ import {
   type PartnerContent,
   type PathwayInput,
   type Reasoned,
+  type Retryable,
   type RewardInput,
   type TaskInput,
   type VettedContent,
@@ -64,6 +65,10 @@ export const anyOf = <Shape>(fields: Fields<Shape>) =>
       optional(field),
     ]),
   ) as Fields<Partial<Shape>>;
+
+/** The rules of a create or a restock, which also takes a device-made id. */
+export const retryable = <Shape>(fields: Fields<Shape>) =>
+  ({ ...fields, id: optional(idField) }) as Fields<Shape & Retryable>;
 
 const titleField = textField({ max: 80 });
 const descriptionField = textField({ min: 0, max: 2000 });

@@ -1,5 +1,6 @@
 import {
   VETTING_PATHS,
+  type ListingKind,
   type OpportunityInput,
   type PathwayInput,
   type RewardInput,
@@ -93,7 +94,7 @@ export class StaffSteps {
   }
 
   /** An opportunity is then a draft, and the others are pending. */
-  async create(kind: Exclude<VettedKind, 'partner'>, values: object = {}) {
+  async create(kind: ListingKind, values: object = {}) {
     const input = {
       opportunity: this.opportunityInput(),
       reward: REWARD,
@@ -107,13 +108,13 @@ export class StaffSteps {
     return reply.body;
   }
 
-  async submit(kind: Exclude<VettedKind, 'partner'>, values?: object) {
+  async submit(kind: ListingKind, values?: object) {
     const created = await this.create(kind, values);
     if (kind !== 'opportunity') return created;
     return (await this.act(kind, created.id, 'submit').expect(200)).body;
   }
 
-  async publish(kind: Exclude<VettedKind, 'partner'>, values?: object) {
+  async publish(kind: ListingKind, values?: object) {
     const { id } = await this.submit(kind, values);
     return (await this.approve(kind, id).expect(200)).body;
   }
@@ -153,6 +154,10 @@ export class StaffSteps {
 
   reject(kind: VettedKind, id: string, reason = 'Say who supervises.') {
     return this.moderate(`${VETTING_PATHS[kind]}/${id}/reject`, { reason });
+  }
+
+  takeDown(kind: ListingKind, id: string, reason = 'Not safe.') {
+    return this.moderate(`${VETTING_PATHS[kind]}/${id}/take-down`, { reason });
   }
 
   /** Every page of one of the moderator's lists. */

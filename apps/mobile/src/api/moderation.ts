@@ -3,6 +3,8 @@ import {
   type BirthYearCorrection,
   type Decision,
   type FlaggedCheckIn,
+  type ListingKind,
+  type LiveListing,
   type ModeratedMember,
   type ModerationSummary,
   type OpenReport,
@@ -41,8 +43,8 @@ export const listFlags = (cursor?: string) =>
 
 export const closeFlag = (id: string) => post(`flags/${id}/close`);
 
-export const takeDown = (opportunityId: string, reason: string) =>
-  post(`opportunities/${opportunityId}/take-down`, { reason });
+export const takeDown = (kind: ListingKind, id: string, reason: string) =>
+  post(`${VETTING_PATHS[kind]}/${id}/take-down`, { reason });
 
 /** Without a handle, the suspended accounts. */
 export const listMembers = (handle?: string, cursor?: string) =>
@@ -65,8 +67,11 @@ export const listPartners = (name: string, cursor?: string) =>
 export const readPartner = (id: string) =>
   get<PartnerWithStaff>(`partners/${encodeURIComponent(id)}`);
 
-export const createPartner = (name: string) =>
-  post<PartnerWithStaff>('partners', { name });
+export const listLiveListings = (partnerId: string, cursor?: string) =>
+  get<Page<LiveListing>>(`partners/${partnerId}/listings`, { cursor });
+
+export const createPartner = (id: string, name: string) =>
+  post<PartnerWithStaff>('partners', { id, name });
 
 export const setPartnerVerified = (id: string, verified: boolean) =>
   post(`partners/${id}/${verified ? 'verify' : 'unverify'}`);

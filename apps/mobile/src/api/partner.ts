@@ -11,6 +11,8 @@ import {
   type Page,
   type PartnerContent,
   type PathwayInput,
+  type Restock,
+  type Retryable,
   type RewardInput,
   type RewardRedemption,
   type Venue,
@@ -29,7 +31,7 @@ const ownRecords = <Own, Input, Edit = Input>(path: string) => ({
   list: (cursor?: string, query?: OwnOpportunitiesQuery) =>
     get<Page<Own>>(path, { ...query, cursor }),
   read: (id: string) => get<Own>(`${path}/${encodeURIComponent(id)}`),
-  create: async (input: Input) =>
+  create: async (input: Input & Retryable) =>
     (await api.post<Own>(`/partner/${path}`, input)).data,
   edit: async (id: string, input: Edit) =>
     (await api.patch<Own>(`/partner/${path}/${id}`, input)).data,
@@ -71,8 +73,8 @@ export const listVenues = async () => (await get<Page<Venue>>('venues')).items;
 export const findTimeZone = async ({ lat, lng }: Coordinates) =>
   (await get<{ timeZone: string }>('time-zone', { lat, lng })).timeZone;
 
-export const restockReward = (id: string, quantity: number) =>
-  api.post(`/partner/rewards/${id}/restock`, { quantity });
+export const restockReward = (rewardId: string, restock: Restock) =>
+  api.post(`/partner/rewards/${rewardId}/restock`, restock);
 
 export const setRewardPaused = (id: string, paused: boolean) =>
   api.post(`/partner/rewards/${id}/${paused ? 'pause' : 'resume'}`);

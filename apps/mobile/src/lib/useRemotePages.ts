@@ -38,6 +38,7 @@ export function useRemotePages<Item>(
     items: shown?.items,
     error,
     reload,
+    hasMore: Boolean(shown?.nextCursor),
     loadMore: more.run,
     loadingMore: more.busy,
     /** Takes a row out and keeps the reader's place. The last one out brings whatever is left. */

@@ -120,6 +120,19 @@ export class ImagesService implements OnModuleInit {
         .where(eq(images.id, id));
   }
 
+  /** Its address stops answering, unless it is also a logo or on another approved reward. */
+  async withdraw(tx: Tx, url: string | null): Promise<void> {
+    const id = url && idIn(url);
+    if (!id) return;
+    const shownElsewhere = sql`(
+      exists (select from partners where logo_url = ${url})
+      or exists (select from rewards where image_url = ${url} and status in ('live', 'paused')))`;
+    await tx.orm
+      .update(images)
+      .set({ approved: shownElsewhere })
+      .where(eq(images.id, id));
+  }
+
   private async read(id: string, allowed: SQL | undefined) {
     const [image] = await this.db.orm
       .select({ type: images.type, data: images.data })
@@ -138,6 +151,7 @@ export class ImagesService implements OnModuleInit {
             select image_url as url from rewards
             union all select logo_url from partners
             union all select coalesce(content ->> 'imageUrl', content ->> 'logoUrl') from submissions
+            union all select content ->> 'imageUrl' from take_downs
           ) used where url is not null)`,
       ),
     );

@@ -8,7 +8,6 @@ import { RedemptionsService } from '../redemptions/redemptions.service';
 import { FlagsService } from './flags.service';
 import { OverviewService } from './overview.service';
 import { ReportsService } from './reports.service';
-import { TakeDownService } from './take-down.service';
 
 export class ReasonDto extends DtoOf(reasonFields) {}
 
@@ -19,7 +18,6 @@ export class ModerationController {
     private readonly overview: OverviewService,
     private readonly reports: ReportsService,
     private readonly flags: FlagsService,
-    private readonly takeDowns: TakeDownService,
     private readonly redemptions: RedemptionsService,
   ) {}
 
@@ -53,16 +51,6 @@ export class ModerationController {
   @HttpCode(204)
   closeFlag(@Caller() moderator: Account, @IdParam() id: string) {
     return this.flags.close(moderator.id, id);
-  }
-
-  @Post('opportunities/:id/take-down')
-  @HttpCode(200)
-  takeDown(
-    @Caller() moderator: Account,
-    @IdParam() id: string,
-    @Body() { reason }: ReasonDto,
-  ) {
-    return this.takeDowns.takeDown(moderator.id, id, reason);
   }
 
   @Post('redemptions/look-up')

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { LISTING_KINDS } from '@yvo/contract';
 import { ActivityModule } from '../activity/activity.module';
 import { AuthModule } from '../auth/auth.module';
 import { PartnerModule } from '../partner/partner.module';
@@ -13,7 +14,9 @@ import { PartnersService } from './partners.service';
 import { ReportsController } from './reports.controller';
 import { ReportsService } from './reports.service';
 import { StaffAccountsService } from './staff-accounts.service';
-import { TakeDownService } from './take-down.service';
+import { TakeDownSweep } from './take-downs/take-down-sweep';
+import { TakeDownService } from './take-downs/take-down.service';
+import { takeDownController } from './take-downs/take-downs.controller';
 
 @Module({
   imports: [ActivityModule, AuthModule, PartnerModule, RedemptionsModule],
@@ -22,6 +25,7 @@ import { TakeDownService } from './take-down.service';
     ModerationController,
     ModeratedMembersController,
     PartnersController,
+    ...LISTING_KINDS.map(takeDownController),
   ],
   providers: [
     FlagsService,
@@ -31,6 +35,7 @@ import { TakeDownService } from './take-down.service';
     ReportsService,
     StaffAccountsService,
     TakeDownService,
+    TakeDownSweep,
   ],
 })
 export class ModerationModule {}

@@ -7,7 +7,7 @@ import {
   Post,
   Query,
 } from '@nestjs/common';
-import { optional, organisationFields, textField } from '@yvo/rules';
+import { optional, organisationFields, retryable, textField } from '@yvo/rules';
 import { Access, Caller, type Account } from '../../common/access';
 import { DtoOf, IdParam, Rule } from '../../common/dto';
 import { PageDto } from '../../common/paging';
@@ -15,9 +15,9 @@ import { CodeDto } from '../auth/dto/auth.dto';
 import { PartnersService } from './partners.service';
 import { StaffAccountsService } from './staff-accounts.service';
 
-class PartnerDto extends DtoOf<{ name: string }>({
-  name: organisationFields.name,
-}) {}
+class PartnerDto extends DtoOf(
+  retryable<{ name: string }>({ name: organisationFields.name }),
+) {}
 
 class PartnersDto extends PageDto {
   @Rule(optional(textField({ min: 0, max: 80 })))
@@ -38,13 +38,18 @@ export class PartnersController {
   }
 
   @Post()
-  create(@Caller() moderator: Account, @Body() { name }: PartnerDto) {
-    return this.partners.create(moderator.id, name);
+  create(@Caller() moderator: Account, @Body() { name, id }: PartnerDto) {
+    return this.partners.create(moderator.id, name, id);
   }
 
   @Get(':id')
   read(@IdParam() id: string) {
     return this.partners.read(id);
+  }
+
+  @Get(':id/listings')
+  listings(@IdParam() id: string, @Query() page: PageDto) {
+    return this.partners.listings(id, page);
   }
 
   @Post(':id/verify')

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import {
   links,
+  type LiveListing,
   type Page,
   type PartnerSummary,
   type PartnerWithStaff,
@@ -16,7 +17,9 @@ import { partners, users } from '../../database/schema/accounts';
 import { DecisionLog } from '../decisions/decision-log';
 import { Notifier } from '../notifications/notifier';
 import { OrganisationRecords } from '../partner/organisation/organisation-records';
+import { isRepeat } from '../vetting/is-repeat';
 import { notifyStaff } from '../vetting/notify-staff';
+import { readLiveListings } from './take-downs/live-listings';
 
 const summaryColumns = {
   id: partners.id,
@@ -78,9 +81,20 @@ export class PartnersService {
     return { ...partner, staff };
   }
 
-  create(actorId: string, name: string): Promise<PartnerWithStaff> {
+  async listings(id: string, page: PageDto): Promise<Page<LiveListing>> {
+    await this.organisations.read(this.db, id);
+    return readLiveListings(this.db, id, page);
+  }
+
+  /** The same id again changes nothing, and gives the partner as it stands. */
+  create(
+    actorId: string,
+    name: string,
+    id: string = randomUUID(),
+  ): Promise<PartnerWithStaff> {
     return this.db.transaction(async (tx) => {
-      const id = randomUUID();
+      if (await isRepeat(tx, { id, kind: 'partner', partnerId: id }))
+        return this.read(id, tx);
       await tx.orm
         .insert(partners)
         .values({ id, name, createdAt: this.clock.iso() });

@@ -1,5 +1,6 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
 import { ModuleRef } from '@nestjs/core';
+import { AttendanceModule } from '../attendance/attendance.module';
 import { ImagesModule } from '../images/images.module';
 import { PathwaysModule } from '../pathways/pathways.module';
 import { RewardsModule } from '../rewards/rewards.module';
@@ -8,6 +9,7 @@ import { VettingService } from '../vetting/vetting.service';
 import { OpportunityRecords } from './opportunities/opportunity-records';
 import { OwnOpportunitiesController } from './opportunities/own-opportunities.controller';
 import { OwnOpportunitiesService } from './opportunities/own-opportunities.service';
+import { VenuesController } from './opportunities/venues.controller';
 import { OrganisationRecords } from './organisation/organisation-records';
 import { OrganisationController } from './organisation/organisation.controller';
 import { OrganisationService } from './organisation/organisation.service';
@@ -26,9 +28,16 @@ const RECORDS = [
 ];
 
 @Module({
-  imports: [VettingModule, ImagesModule, PathwaysModule, RewardsModule],
+  imports: [
+    VettingModule,
+    AttendanceModule,
+    ImagesModule,
+    PathwaysModule,
+    RewardsModule,
+  ],
   controllers: [
     OwnOpportunitiesController,
+    VenuesController,
     OwnRewardsController,
     OwnPathwaysController,
     OrganisationController,
@@ -40,7 +49,7 @@ const RECORDS = [
     OwnPathwaysService,
     OrganisationService,
   ],
-  exports: [OpportunityRecords, OrganisationRecords],
+  exports: RECORDS,
 })
 export class PartnerModule implements OnModuleInit {
   constructor(

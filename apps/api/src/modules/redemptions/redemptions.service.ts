@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { links, type CounterRedemption, type Redemption } from '@yvo/contract';
 import { chipsText } from '@yvo/rules';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 import type { Account } from '../../common/access';
 import { conflict, notFound } from '../../common/api-error';
 import { Clock } from '../../common/clock';
@@ -13,9 +13,10 @@ import { ActivityRecorder } from '../activity/activity-recorder';
 import { DecisionLog } from '../decisions/decision-log';
 import { LedgerWriter } from '../ledger/ledger-writer';
 import { Notifier } from '../notifications/notifier';
+import { REMOVAL_KEY, REMOVED_TITLES } from '../partner/listings/removed';
 import { LiveUpdates } from '../realtime/live-updates';
 import { StockAnnouncer } from '../rewards/stock-announcer';
-import { redemptionColumns } from './redemption-rows';
+import { redemptionColumns, selectOwn } from './redemption-rows';
 
 /** Partner staff reach their own partner's codes, and a moderator reaches all. */
 export type CounterActor = Pick<Account, 'id' | 'role' | 'partnerId'>;
@@ -113,6 +114,24 @@ export class RedemptionsService {
     });
   }
 
+  /** For a reward that was taken down: blanks its words on every code, and refunds those that are unused. Safe to repeat. */
+  async recall(rewardId: string): Promise<void> {
+    const { id, userId, title, status } = redemptions;
+    const ofReward = eq(redemptions.rewardId, rewardId);
+    await this.db.transaction(async (tx) =>
+      tx.orm
+        .update(redemptions)
+        .set({ title: REMOVED_TITLES.reward, description: '' })
+        .where(and(ofReward, ne(title, REMOVED_TITLES.reward))),
+    );
+    const unused = await this.db.orm
+      .select({ id, userId })
+      .from(redemptions)
+      .where(and(ofReward, eq(status, 'issued')));
+    for (const code of unused)
+      await this.db.transaction((tx) => this.refundRecalled(tx, code));
+  }
+
   /** For account deletion, with the member already locked. It also drops staff's typed reasons, which may name the member. */
   async cancelUnused(tx: Tx, userId: string): Promise<void> {
     const { id, rewardId, title, cost } = redemptions;
@@ -154,10 +173,31 @@ export class RedemptionsService {
     });
   }
 
+  private async refundRecalled(
+    tx: Tx,
+    { id, userId }: Pick<Sale, 'id' | 'userId'>,
+  ): Promise<void> {
+    await lockMember(tx, userId);
+    const sale = await tx.first(selectOwn, { id, userId });
+    if (sale?.status !== 'issued') return;
+    await this.refund(
+      tx,
+      { ...sale, userId },
+      { cancelReason: 'A moderator removed this reward.' },
+    );
+    await this.notifier.send(tx, userId, {
+      type: 'notice',
+      title: `You got ${chipsText(sale.cost)} back`,
+      body: `A moderator removed a reward from ${sale.partnerName}, so your code no longer works. Please don't go to collect it.`,
+      target: links.redemption(id),
+      onceKey: REMOVAL_KEY + id,
+    });
+  }
+
   private async refund(
     tx: Tx,
     { id, userId, rewardId, rewardTitle, cost }: Sale,
-    cause?: { closedBy: string; cancelReason: string | null },
+    cause?: { closedBy?: string; cancelReason: string | null },
   ): Promise<void> {
     await tx.orm
       .update(redemptions)

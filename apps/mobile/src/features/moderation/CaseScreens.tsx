@@ -4,17 +4,15 @@ import {
   closeReport,
   listFlags,
   listReports,
-  takeDown,
 } from '@/api/moderation';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { Screen } from '@/components/ui/Screen';
-import { toast } from '@/components/ui/toast';
 import { RemoteList } from '@/features/staff/RemoteList';
 import { formatClock, formatDate } from '@/lib/format';
 import { useRemotePages, type RemotePages } from '@/lib/useRemotePages';
 import { CaseCard, MemberRow } from './CaseCard';
-import { ReasonButton } from './ReasonButton';
 import { SuspendButton } from './SuspendButton';
+import { TakeDownButton } from './TakeDownButton';
 
 export function ReportsScreen() {
   const pages = useRemotePages('reports', listReports);
@@ -66,17 +64,11 @@ function ReportCard({
       close={() => closeReport(report.id).then(() => pages.remove(report))}
     >
       {member && <SuspendButton member={member} onDone={pages.reload} />}
-      {opportunity?.status === 'published' && (
-        <ReasonButton
-          small
-          label="Take down"
-          title={`Take down ${opportunity.title}?`}
-          message="Members see it as cancelled, and reports about it close. The partner reads your reason, so don't say who reported it."
-          decide={async (reason) => {
-            await takeDown(opportunity.id, reason);
-            toast.success(`Taken down: ${opportunity.title}`);
-            await pages.reload();
-          }}
+      {opportunity && (
+        <TakeDownButton
+          kind="opportunity"
+          listing={opportunity}
+          onDone={pages.reload}
         />
       )}
     </CaseCard>

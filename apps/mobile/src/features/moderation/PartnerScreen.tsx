@@ -21,6 +21,7 @@ import { toast } from '@/components/ui/toast';
 import { RemoteScreen } from '@/features/staff/RemoteScreen';
 import { useRecord } from '@/features/staff/useRecord';
 import { useForm } from '@/lib/useForm';
+import { LiveListings } from './LiveListings';
 
 interface Props {
   partner: PartnerWithStaff;
@@ -59,6 +60,7 @@ export function PartnerScreen() {
           </Stack>
           <StaffList partner={partner} reload={remote.reload} />
           <Verification partner={partner} reload={remote.reload} />
+          <LiveListings partnerId={partner.id} />
         </>
       )}
     </RemoteScreen>

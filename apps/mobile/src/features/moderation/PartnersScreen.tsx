@@ -8,22 +8,32 @@ import { LinkRow } from '@/components/ui/LinkRow';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { TextField } from '@/components/ui/TextField';
+import { toast } from '@/components/ui/toast';
 import { paths } from '@/features/staff/paths';
 import { RemoteList } from '@/features/staff/RemoteList';
 import { useDebounced } from '@/lib/useDebounced';
 import { useForm } from '@/lib/useForm';
 import { useRemotePages } from '@/lib/useRemotePages';
+import { useRetryId } from '@/lib/useRetryId';
 
 export function PartnersScreen() {
   const [typed, setTyped] = useState('');
   const [creating, setCreating] = useState(false);
   const query = useDebounced(typed.trim(), 300);
   const pages = useRemotePages(query, (cursor) => listPartners(query, cursor));
+  const retryId = useRetryId();
   const form = useForm<{ name: string }, { name: string }>(
     { name: organisationFields.name },
     { name: '' },
-    async ({ name }) =>
-      router.push(paths.partner((await createPartner(name)).id)),
+    async ({ name }) => {
+      const partner = await createPartner(retryId.take(), name);
+      retryId.renew();
+      if (partner.name !== name)
+        toast.info(`Your first try went through, as ${partner.name}.`, {
+          description: `${name} was not saved. Its staff can change the name.`,
+        });
+      router.push(paths.partner(partner.id));
+    },
   );
 
   return (

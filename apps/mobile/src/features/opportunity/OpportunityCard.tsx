@@ -18,7 +18,7 @@ import { useNow } from '@/stores/clock';
 import { InterestLine } from './InterestLine';
 import { setInterest } from './setInterest';
 import { spokenSummary } from './spokenSummary';
-import { phaseOf, takesInterest, type Phase } from './standing';
+import { isRemoved, phaseOf, takesInterest, type Phase } from './standing';
 import { useDistance } from './useDistance';
 
 interface Props {
@@ -44,7 +44,8 @@ function statusOf(
 export function OpportunityCard({ opportunity, onRemoved }: Props) {
   const { id, title, partner, tags, mySwipe } = opportunity;
   const now = useNow(MINUTE_MS);
-  const distance = useDistance(opportunity);
+  const away = useDistance(opportunity);
+  const distance = !isRemoved(opportunity) && away;
   const phase = phaseOf(opportunity, now);
   const status = statusOf(opportunity, phase, useCheckedInIds().has(id));
   const interested = mySwipe === 'interest';
@@ -74,7 +75,7 @@ export function OpportunityCard({ opportunity, onRemoved }: Props) {
               {formatVenueTime(opportunity, now)}
             </Text>
             <Text variant="small" color="muted" numberOfLines={2}>
-              {partner.name} · {distance}
+              {distance ? `${partner.name} · ${distance}` : partner.name}
             </Text>
           </Stack>
         </Inline>

@@ -8,6 +8,8 @@ import { useOnline } from '@/stores/connection';
 import { useOpportunity } from '@/stores/opportunities';
 import { includeOpportunity } from '@/sync/pull';
 import { OpportunityDetail } from './OpportunityDetail';
+import { RemovedOpportunity } from './RemovedOpportunity';
+import { isRemoved } from './standing';
 
 export function OpportunityScreen() {
   const id = useLocalSearchParams<{ id: string }>().id.toLowerCase();
@@ -24,6 +26,8 @@ export function OpportunityScreen() {
     );
   }, [id, attempt]);
 
+  if (opportunity && isRemoved(opportunity))
+    return <RemovedOpportunity opportunity={opportunity} />;
   if (opportunity) return <OpportunityDetail opportunity={opportunity} />;
   return (
     <Screen title="Opportunity">

@@ -12,6 +12,9 @@ export function phaseOf(
   return Date.parse(row.startAt) <= now ? 'onNow' : 'upcoming';
 }
 
+/** A moderator took it down. It then has no address, and its pin means nothing. */
+export const isRemoved = ({ address }: Opportunity) => address === '';
+
 export const takesInterest = (phase: Phase) =>
   phase === 'upcoming' || phase === 'onNow';
 

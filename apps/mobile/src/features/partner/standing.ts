@@ -24,6 +24,9 @@ export const isLive = (record?: Pick<Standing, 'status'>) =>
   record?.status === 'live' ||
   record?.status === 'paused';
 
+export const isTakenDown = ({ status, rejectReason }: Standing) =>
+  status === 'cancelled' && rejectReason !== null;
+
 export interface Remark {
   title: string;
   message: string;

@@ -124,6 +124,11 @@ describe('the database itself refuses', () => {
       () => sql`delete from chip_ledger`,
       /append-only/,
     ],
+    [
+      'retitling a row',
+      () => sql`update chip_ledger set title = 'Other'`,
+      /append-only/,
+    ],
     ['emptying the ledger', () => sql`truncate chip_ledger`, /append-only/],
     [
       'editing a balance',

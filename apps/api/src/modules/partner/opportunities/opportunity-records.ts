@@ -2,21 +2,17 @@ import { Injectable } from '@nestjs/common';
 import { links, type OwnOpportunity, type VettedContent } from '@yvo/contract';
 import { checkInWindow } from '@yvo/rules';
 import { and, eq, isNull, sql } from 'drizzle-orm';
-import { notFound } from '../../../common/api-error';
-import { Clock } from '../../../common/clock';
 import type { Queries, Tx } from '../../../database/database';
 import { opportunities, swipes } from '../../../database/schema/opportunities';
-import { Notifier } from '../../notifications/notifier';
-import { LiveUpdates } from '../../realtime/live-updates';
-import { withdraw } from '../../vetting/submissions.service';
-import {
-  changeOf,
-  type Standing,
-  type Subject,
-  type Vettable,
-} from '../../vetting/vettable';
+import { ClaimsService } from '../../attendance/claims.service';
+import type { Message } from '../../notifications/notifier';
+import type { Subject } from '../../vetting/vettable';
+import { ListingRecords, type TakeDown } from '../listings/listing-records';
+import { REMOVAL_KEY, REMOVED_TITLES } from '../listings/removed';
 
 type Content = VettedContent['opportunity'];
+export type OpportunityFacts = Omit<OwnOpportunity, keyof Content>;
+type Words = Omit<Message, 'type' | 'target'>;
 
 const contentColumns = {
   title: opportunities.title,
@@ -56,61 +52,20 @@ const describeSchedule = ({ startAt, endAt, timeZone }: Content) =>
   }).formatRange(new Date(startAt), new Date(endAt));
 
 @Injectable()
-export class OpportunityRecords implements Vettable<'opportunity'> {
+export class OpportunityRecords extends ListingRecords<
+  'opportunity',
+  OpportunityFacts
+> {
   readonly kind = 'opportunity';
+  readonly table = opportunities;
   readonly link = links.ownOpportunity;
 
-  constructor(
-    private readonly clock: Clock,
-    private readonly notifier: Notifier,
-    private readonly live: LiveUpdates,
-  ) {}
-
-  select(queries: Queries) {
-    return queries.orm
-      .select({
-        ...contentColumns,
-        id: opportunities.id,
-        partnerId: opportunities.partnerId,
-        status: opportunities.status,
-        rejectReason: opportunities.rejectReason,
-        version: opportunities.version,
-        interestCount: opportunities.interestCount,
-        publishedAt: opportunities.publishedAt,
-        createdAt: opportunities.createdAt,
-        change: changeOf<'opportunity'>(opportunities.id, this.clock.iso()),
-      })
-      .from(opportunities);
-  }
-
-  async read(queries: Queries, id: string): Promise<OwnOpportunity> {
-    const [row] = await this.select(queries).where(eq(opportunities.id, id));
-    if (!row) throw notFound(this.kind);
-    return row;
-  }
-
-  async lock(tx: Tx, id: string) {
-    const [row] = await tx.orm
-      .select({
-        id: opportunities.id,
-        partnerId: opportunities.partnerId,
-        version: opportunities.version,
-        live: sql<boolean>`${opportunities.publishedAt} is not null`,
-        status: opportunities.status,
-        content: contentColumns,
-      })
-      .from(opportunities)
-      .where(eq(opportunities.id, id))
-      .for('no key update');
-    return row;
+  constructor(private readonly claims: ClaimsService) {
+    super();
   }
 
   store(tx: Tx, id: string, content: Content): Promise<void> {
     return this.update(tx, id, content);
-  }
-
-  mark(tx: Tx, id: string, standing: Standing): Promise<void> {
-    return this.update(tx, id, standing);
   }
 
   async publish(
@@ -139,20 +94,59 @@ export class OpportunityRecords implements Vettable<'opportunity'> {
     return new Date(Math.min(opensAt, Date.parse(next.startAt))).toISOString();
   }
 
-  async cancel(
-    tx: Tx,
-    { id, live, content }: Subject<'opportunity'>,
-    rejectReason: string | null,
-  ): Promise<void> {
-    await withdraw(tx, id);
-    await this.update(tx, id, { status: 'cancelled', rejectReason });
-    if (!live) return;
-    this.announceChange(tx, id);
-    if (content.endAt > this.clock.iso())
-      await this.tellInterested(tx, id, {
+  async cancel(tx: Tx, subject: Subject<'opportunity'>): Promise<void> {
+    const { id, live, content } = subject;
+    await this.close(tx, id, null);
+    if (live)
+      await this.callOff(tx, subject, {
         title: `Cancelled: ${content.title}`,
         body: `It was set for ${describeSchedule(content)}. We took it off your calendar.`,
       });
+  }
+
+  /** The partner and the time are enough for a member to know which one it was. */
+  async takeDown(
+    tx: Tx,
+    subject: Subject<'opportunity'>,
+    { reason, partnerName }: TakeDown,
+  ): Promise<void> {
+    const { id, content } = subject;
+    await this.close(tx, id, reason);
+    await this.update(tx, id, {
+      title: REMOVED_TITLES.opportunity,
+      description: '',
+      address: '',
+      lat: 0,
+      lng: 0,
+    });
+    await this.callOff(tx, subject, {
+      title: 'An opportunity was removed',
+      body: `A moderator removed the one from ${partnerName}, set for ${describeSchedule(content)}. Please don't go.`,
+      onceKey: REMOVAL_KEY + id,
+    });
+  }
+
+  protected select(queries: Queries) {
+    const { status, interestCount, publishedAt } = opportunities;
+    return queries.orm
+      .select({
+        facts: { ...this.factColumns(), status, interestCount, publishedAt },
+        live: sql<boolean>`${publishedAt} is not null`,
+        content: contentColumns,
+        withheld: this.withheldColumn(),
+      })
+      .from(opportunities);
+  }
+
+  private async callOff(
+    tx: Tx,
+    { id, content }: Subject<'opportunity'>,
+    words: Words,
+  ): Promise<void> {
+    this.announceChange(tx, id);
+    await this.claims.lapse(tx, id);
+    if (content.endAt > this.clock.iso())
+      await this.tellInterested(tx, id, words);
   }
 
   private async update(
@@ -175,7 +169,7 @@ export class OpportunityRecords implements Vettable<'opportunity'> {
   private async tellInterested(
     tx: Tx,
     id: string,
-    words: { title: string; body: string },
+    words: Words,
   ): Promise<void> {
     const interested = await tx.orm
       .select({ userId: swipes.userId })

@@ -9,33 +9,26 @@ import {
 } from '@nestjs/common';
 import {
   OPPORTUNITY_STATUSES,
-  type Coordinates,
   type OpportunityStatus,
   type OwnOpportunitiesQuery,
+  type OwnOpportunity,
 } from '@yvo/contract';
 import {
   anyOf,
   choiceField,
   flagField,
-  latitudeField,
-  longitudeField,
   opportunityFields,
   optional,
+  retryable,
 } from '@yvo/rules';
 import { Access, Caller, type Staff } from '../../../common/access';
 import { DtoOf, IdParam, Rule } from '../../../common/dto';
 import { PageDto } from '../../../common/paging';
-import {
-  OwnOpportunitiesService,
-  timeZoneOf,
-} from './own-opportunities.service';
+import { OwnListingsController } from '../listings/own-listings.controller';
+import { OwnOpportunitiesService } from './own-opportunities.service';
 
-class OpportunityDto extends DtoOf(opportunityFields) {}
+class OpportunityDto extends DtoOf(retryable(opportunityFields)) {}
 class OpportunityEditDto extends DtoOf(anyOf(opportunityFields)) {}
-class PinDto extends DtoOf<Coordinates>({
-  lat: latitudeField,
-  lng: longitudeField,
-}) {}
 
 class OwnOpportunitiesDto extends PageDto implements OwnOpportunitiesQuery {
   @Rule(optional(choiceField(OPPORTUNITY_STATUSES)))
@@ -45,54 +38,41 @@ class OwnOpportunitiesDto extends PageDto implements OwnOpportunitiesQuery {
   ended?: boolean;
 }
 
-@Controller('partner')
+@Controller('partner/opportunities')
 @Access('partner')
-export class OwnOpportunitiesController {
-  constructor(private readonly opportunities: OwnOpportunitiesService) {}
-
-  @Get('opportunities')
-  list(@Caller() staff: Staff, @Query() query: OwnOpportunitiesDto) {
-    return this.opportunities.list(staff, query);
+export class OwnOpportunitiesController extends OwnListingsController<OwnOpportunity> {
+  constructor(protected readonly listings: OwnOpportunitiesService) {
+    super();
   }
 
-  @Post('opportunities')
+  @Get()
+  override list(@Caller() staff: Staff, @Query() query: OwnOpportunitiesDto) {
+    return this.listings.list(staff, query);
+  }
+
+  @Post()
   create(@Caller() staff: Staff, @Body() body: OpportunityDto) {
-    return this.opportunities.create(staff, body);
+    return this.listings.create(staff, body);
   }
 
-  @Get('opportunities/:id')
-  read(@Caller() staff: Staff, @IdParam() id: string) {
-    return this.opportunities.read(staff, id);
-  }
-
-  @Patch('opportunities/:id')
+  @Patch(':id')
   edit(
     @Caller() staff: Staff,
     @IdParam() id: string,
     @Body() body: OpportunityEditDto,
   ) {
-    return this.opportunities.edit(staff, id, body);
+    return this.listings.edit(staff, id, body);
   }
 
-  @Post('opportunities/:id/submit')
+  @Post(':id/submit')
   @HttpCode(200)
   submit(@Caller() staff: Staff, @IdParam() id: string) {
-    return this.opportunities.submit(staff, id);
+    return this.listings.submit(staff, id);
   }
 
-  @Post('opportunities/:id/cancel')
+  @Post(':id/cancel')
   @HttpCode(200)
   cancel(@Caller() staff: Staff, @IdParam() id: string) {
-    return this.opportunities.cancel(staff, id);
-  }
-
-  @Get('venues')
-  async venues(@Caller() staff: Staff) {
-    return { items: await this.opportunities.venues(staff), nextCursor: null };
-  }
-
-  @Get('time-zone')
-  timeZone(@Query() pin: PinDto) {
-    return { timeZone: timeZoneOf(pin) };
+    return this.listings.cancel(staff, id);
   }
 }

@@ -1,31 +1,24 @@
-import { Body, Controller, Get, Patch, Post, Query } from '@nestjs/common';
-import { anyOf, pathwayFields } from '@yvo/rules';
+import { Body, Controller, Patch, Post } from '@nestjs/common';
+import type { OwnPathway } from '@yvo/contract';
+import { anyOf, pathwayFields, retryable } from '@yvo/rules';
 import { Access, Caller, type Staff } from '../../../common/access';
 import { DtoOf, IdParam } from '../../../common/dto';
-import { PageDto } from '../../../common/paging';
+import { OwnListingsController } from '../listings/own-listings.controller';
 import { OwnPathwaysService } from './own-pathways.service';
 
-class PathwayDto extends DtoOf(pathwayFields) {}
+class PathwayDto extends DtoOf(retryable(pathwayFields)) {}
 class PathwayEditDto extends DtoOf(anyOf(pathwayFields)) {}
 
 @Controller('partner/pathways')
 @Access('partner')
-export class OwnPathwaysController {
-  constructor(private readonly pathways: OwnPathwaysService) {}
-
-  @Get()
-  list(@Caller() staff: Staff, @Query() page: PageDto) {
-    return this.pathways.list(staff, page);
+export class OwnPathwaysController extends OwnListingsController<OwnPathway> {
+  constructor(protected readonly listings: OwnPathwaysService) {
+    super();
   }
 
   @Post()
   create(@Caller() staff: Staff, @Body() body: PathwayDto) {
-    return this.pathways.create(staff, body);
-  }
-
-  @Get(':id')
-  read(@Caller() staff: Staff, @IdParam() id: string) {
-    return this.pathways.read(staff, id);
+    return this.listings.create(staff, body);
   }
 
   @Patch(':id')
@@ -34,6 +27,6 @@ export class OwnPathwaysController {
     @IdParam() id: string,
     @Body() body: PathwayEditDto,
   ) {
-    return this.pathways.edit(staff, id, body);
+    return this.listings.edit(staff, id, body);
   }
 }

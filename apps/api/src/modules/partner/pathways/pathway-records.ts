@@ -6,18 +6,19 @@ import {
   type PathwayContent,
 } from '@yvo/contract';
 import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
-import { notFound } from '../../../common/api-error';
-import { Clock } from '../../../common/clock';
 import type { Queries, Tx } from '../../../database/database';
-import { milestones, pathways, tasks } from '../../../database/schema/pathways';
-import { PathwayProgress } from '../../pathways/pathway-progress';
-import { LiveUpdates } from '../../realtime/live-updates';
 import {
-  changeOf,
-  type Standing,
-  type Subject,
-  type Vettable,
-} from '../../vetting/vettable';
+  milestones,
+  pathways,
+  taskCompletions,
+  tasks,
+} from '../../../database/schema/pathways';
+import { PathwayProgress } from '../../pathways/pathway-progress';
+import type { Subject } from '../../vetting/vettable';
+import { ListingRecords, type TakeDown } from '../listings/listing-records';
+import { REMOVED_TITLES } from '../listings/removed';
+
+export type PathwayFacts = Omit<OwnPathway, keyof PathwayContent>;
 
 const milestonesColumn = (withRetired: boolean) => sql<MilestoneContent[]>`(
   select coalesce(json_agg(json_build_object('id', m.id, 'title', m.title, 'chipBonus', m.chip_bonus, 'tasks', (
@@ -27,46 +28,14 @@ const milestonesColumn = (withRetired: boolean) => sql<MilestoneContent[]>`(
   )) order by m.retired_at desc, m.position), '[]')
   from milestones m where m.pathway_id = pathways.id and (${withRetired} or m.retired_at is null))`;
 
-const contentColumns = {
-  title: pathways.title,
-  description: pathways.description,
-  milestones: milestonesColumn(false),
-};
-
-const standingColumns = {
-  id: pathways.id,
-  partnerId: pathways.partnerId,
-  version: pathways.version,
-  status: pathways.status,
-};
-
 @Injectable()
-export class PathwayRecords implements Vettable<'pathway'> {
+export class PathwayRecords extends ListingRecords<'pathway', PathwayFacts> {
   readonly kind = 'pathway';
+  readonly table = pathways;
   readonly link = links.ownPathway;
 
-  constructor(
-    private readonly clock: Clock,
-    private readonly progress: PathwayProgress,
-    private readonly live: LiveUpdates,
-  ) {}
-
-  select(queries: Queries) {
-    return queries.orm
-      .select({
-        ...contentColumns,
-        ...standingColumns,
-        rejectReason: pathways.rejectReason,
-        createdAt: pathways.createdAt,
-        change: changeOf<'pathway'>(pathways.id, this.clock.iso()),
-      })
-      .from(pathways);
-  }
-
-  async read(queries: Queries, id: string): Promise<OwnPathway> {
-    const [row] = await this.select(queries).where(eq(pathways.id, id));
-    if (!row) throw notFound(this.kind);
-    return row;
+  constructor(private readonly progress: PathwayProgress) {
+    super();
   }
 
   /** Retired ones too, after those that stand. */
@@ -76,22 +45,6 @@ export class PathwayRecords implements Vettable<'pathway'> {
       .from(pathways)
       .where(eq(pathways.id, id));
     return row?.milestones ?? [];
-  }
-
-  async lock(tx: Tx, id: string): Promise<Subject<'pathway'> | undefined> {
-    const [row] = await tx.orm
-      .select(standingColumns)
-      .from(pathways)
-      .where(eq(pathways.id, id))
-      .for('no key update');
-    if (!row) return undefined;
-    // A statement that had to wait for the lock still sees the other tables as they were before it waited.
-    const { title, description, milestones } = await this.read(tx, id);
-    return {
-      ...row,
-      live: row.status === 'live',
-      content: { title, description, milestones },
-    };
   }
 
   async store(
@@ -133,18 +86,61 @@ export class PathwayRecords implements Vettable<'pathway'> {
       .onConflictDoUpdate({ target: tasks.id, set: revived });
   }
 
-  async mark(
-    tx: Tx,
-    id: string,
-    standing: Standing | { status: 'live' },
-  ): Promise<void> {
-    await tx.orm.update(pathways).set(standing).where(eq(pathways.id, id));
-  }
-
   async publish(tx: Tx, { id }: Subject<'pathway'>): Promise<void> {
     await this.mark(tx, id, { status: 'live' });
     // The edit may have removed a member's last open task.
     tx.afterCommit(() => this.progress.settlePathway(id));
+    this.announce(tx);
+  }
+
+  /** Its tasks stop counting. Milestones that were reached keep their bonuses. */
+  async takeDown(
+    tx: Tx,
+    { id }: Subject<'pathway'>,
+    { reason, partnerName }: TakeDown,
+  ): Promise<void> {
+    const inPathway = eq(milestones.pathwayId, id);
+    await this.close(tx, id, reason);
+    await tx.orm
+      .update(pathways)
+      .set({ title: REMOVED_TITLES.pathway, description: '' })
+      .where(eq(pathways.id, id));
+    await tx.orm
+      .update(milestones)
+      .set({ title: REMOVED_TITLES.milestone })
+      .where(inPathway);
+    const started = await tx.orm
+      .selectDistinct({ userId: taskCompletions.userId })
+      .from(taskCompletions)
+      .innerJoin(tasks, eq(tasks.id, taskCompletions.taskId))
+      .innerJoin(milestones, eq(milestones.id, tasks.milestoneId))
+      .where(inPathway);
+    await this.notifier.send(
+      tx,
+      started.map(({ userId }) => userId),
+      {
+        type: 'notice',
+        title: 'A pathway was removed',
+        body: `A moderator removed one from ${partnerName}. Please don't do its tasks. You keep the chips you earned.`,
+        target: links.pathways,
+      },
+    );
+    this.announce(tx);
+  }
+
+  protected select(queries: Queries) {
+    const { title, description, status } = pathways;
+    return queries.orm
+      .select({
+        facts: { ...this.factColumns(), status },
+        live: sql<boolean>`${status} in ('live', 'cancelled')`,
+        content: { title, description, milestones: milestonesColumn(false) },
+        withheld: this.withheldColumn(),
+      })
+      .from(pathways);
+  }
+
+  private announce(tx: Tx): void {
     tx.afterCommit(() =>
       this.live.sendToAll('changed', { collections: ['pathways'] }),
     );

@@ -7,20 +7,23 @@ import {
   Post,
   Query,
 } from '@nestjs/common';
+import type { OwnReward } from '@yvo/contract';
 import {
   anyOf,
   optional,
   restockFields,
+  retryable,
   rewardContentFields,
   rewardFields,
 } from '@yvo/rules';
 import { Access, Caller, type Staff } from '../../../common/access';
 import { DtoOf, IdParam, Rule } from '../../../common/dto';
 import { PageDto } from '../../../common/paging';
+import { OwnListingsController } from '../listings/own-listings.controller';
 import { OwnRewardsService } from './own-rewards.service';
 
-class RewardDto extends DtoOf(rewardFields) {}
-class RestockDto extends DtoOf(restockFields) {}
+class RewardDto extends DtoOf(retryable(rewardFields)) {}
+class RestockDto extends DtoOf(retryable(restockFields)) {}
 
 class RewardEditDto extends DtoOf(anyOf(rewardContentFields)) {
   // Refused, not ignored: a new total could overwrite a sale.
@@ -35,22 +38,14 @@ class RewardEditDto extends DtoOf(anyOf(rewardContentFields)) {
 
 @Controller('partner/rewards')
 @Access('partner')
-export class OwnRewardsController {
-  constructor(private readonly rewards: OwnRewardsService) {}
-
-  @Get()
-  list(@Caller() staff: Staff, @Query() page: PageDto) {
-    return this.rewards.list(staff, page);
+export class OwnRewardsController extends OwnListingsController<OwnReward> {
+  constructor(protected readonly listings: OwnRewardsService) {
+    super();
   }
 
   @Post()
   create(@Caller() staff: Staff, @Body() body: RewardDto) {
-    return this.rewards.create(staff, body);
-  }
-
-  @Get(':id')
-  read(@Caller() staff: Staff, @IdParam() id: string) {
-    return this.rewards.read(staff, id);
+    return this.listings.create(staff, body);
   }
 
   @Patch(':id')
@@ -59,7 +54,7 @@ export class OwnRewardsController {
     @IdParam() id: string,
     @Body() body: RewardEditDto,
   ) {
-    return this.rewards.edit(staff, id, body);
+    return this.listings.edit(staff, id, body);
   }
 
   @Get(':id/redemptions')
@@ -68,7 +63,7 @@ export class OwnRewardsController {
     @IdParam() id: string,
     @Query() page: PageDto,
   ) {
-    return this.rewards.redemptions(staff, id, page);
+    return this.listings.redemptions(staff, id, page);
   }
 
   @Post(':id/restock')
@@ -76,20 +71,20 @@ export class OwnRewardsController {
   restock(
     @Caller() staff: Staff,
     @IdParam() id: string,
-    @Body() { quantity }: RestockDto,
+    @Body() body: RestockDto,
   ) {
-    return this.rewards.restock(staff, id, quantity);
+    return this.listings.restock(staff, id, body);
   }
 
   @Post(':id/pause')
   @HttpCode(200)
   pause(@Caller() staff: Staff, @IdParam() id: string) {
-    return this.rewards.setPaused(staff, id, true);
+    return this.listings.setPaused(staff, id, true);
   }
 
   @Post(':id/resume')
   @HttpCode(200)
   resume(@Caller() staff: Staff, @IdParam() id: string) {
-    return this.rewards.setPaused(staff, id, false);
+    return this.listings.setPaused(staff, id, false);
   }
 }

@@ -2,58 +2,42 @@ import { Injectable } from '@nestjs/common';
 import type {
   OwnReward,
   Page,
+  Restock,
   RewardInput,
   RewardRedemption,
 } from '@yvo/contract';
 import { MAX_STOCK } from '@yvo/rules';
 import { and, eq, sql } from 'drizzle-orm';
-import { randomUUID } from 'node:crypto';
 import { conflict } from '../../../common/api-error';
-import { Clock } from '../../../common/clock';
 import { timeKey, toPage, type PageDto } from '../../../common/paging';
 import { timeOrder } from '../../../common/time-order';
-import { Database, type Tx } from '../../../database/database';
+import type { Tx } from '../../../database/database';
 import { personOf } from '../../../database/person-of';
-import { redemptions, rewards } from '../../../database/schema/shop';
+import { redemptions, restocks, rewards } from '../../../database/schema/shop';
 import { DecisionLog } from '../../decisions/decision-log';
 import { ImagesService } from '../../images/images.service';
 import { StockAnnouncer } from '../../rewards/stock-announcer';
-import { SubmissionsService } from '../../vetting/submissions.service';
-import { ownedBy, type Actor } from '../actor';
+import type { Actor } from '../actor';
 import { given } from '../given';
-import { RewardRecords } from './reward-records';
+import {
+  OwnListingsService,
+  type NewRow,
+} from '../listings/own-listings.service';
+import { RewardRecords, type RewardFacts } from './reward-records';
 
 @Injectable()
-export class OwnRewardsService {
+export class OwnRewardsService extends OwnListingsService<
+  'reward',
+  RewardFacts,
+  RewardInput
+> {
   constructor(
-    private readonly db: Database,
-    private readonly clock: Clock,
-    private readonly records: RewardRecords,
-    private readonly submissions: SubmissionsService,
+    protected readonly records: RewardRecords,
     private readonly images: ImagesService,
     private readonly stock: StockAnnouncer,
     private readonly log: DecisionLog,
-  ) {}
-
-  async list(
-    { partnerId }: Actor,
-    { cursor, limit }: PageDto,
-  ): Promise<Page<OwnReward>> {
-    const { pastCursor, order } = timeOrder(
-      'newest',
-      [rewards.createdAt, rewards.id],
-      cursor,
-    );
-    const rows = await this.records
-      .select(this.db)
-      .where(and(eq(rewards.partnerId, partnerId), pastCursor))
-      .orderBy(...order)
-      .limit(limit + 1);
-    return toPage(rows, limit, timeKey);
-  }
-
-  async read(staff: Actor, id: string): Promise<OwnReward> {
-    return ownedBy(staff, 'reward', await this.records.read(this.db, id));
+  ) {
+    super();
   }
 
   async redemptions(
@@ -77,34 +61,12 @@ export class OwnRewardsService {
     return toPage(rows, limit, timeKey);
   }
 
-  create(staff: Actor, input: RewardInput): Promise<OwnReward> {
-    const { partnerId } = staff;
-    return this.db.transaction(async (tx) => {
-      await this.images.requireOwn(tx, partnerId, 'imageUrl', input.imageUrl);
-      const id = randomUUID();
-      await tx.orm.insert(rewards).values({
-        ...input,
-        id,
-        partnerId,
-        supplied: input.stock,
-        createdAt: this.clock.iso(),
-      });
-      await this.submissions.submit(
-        tx,
-        this.records,
-        await this.lock(tx, staff, id),
-      );
-      return this.records.read(tx, id);
-    });
-  }
-
   edit(
     staff: Actor,
     id: string,
     input: Partial<Omit<RewardInput, 'stock'>>,
   ): Promise<OwnReward> {
-    return this.db.transaction(async (tx) => {
-      const reward = await this.lock(tx, staff, id);
+    return this.change(staff, id, async (tx, reward) => {
       await this.images.requireOwn(
         tx,
         staff.partnerId,
@@ -115,14 +77,14 @@ export class OwnRewardsService {
         ...latest,
         ...given(input),
       }));
-      return this.records.read(tx, id);
     });
   }
 
   /** Adds to the stock as it is now, so a sale made since the screen was loaded still counts. */
-  restock(staff: Actor, id: string, quantity: number): Promise<OwnReward> {
-    return this.db.transaction(async (tx) => {
-      const reward = await this.lock(tx, staff, id);
+  restock(staff: Actor, id: string, restock: Restock): Promise<OwnReward> {
+    return this.change(staff, id, async (tx, reward) => {
+      if (await this.wasRestocked(tx, reward, restock)) return;
+      const { quantity } = restock;
       const stock = reward.stock + quantity;
       if (stock < 0 || stock > MAX_STOCK) {
         const message = `There are ${reward.stock} in stock. Keep it from 0 to ${MAX_STOCK}.`;
@@ -142,13 +104,11 @@ export class OwnRewardsService {
         note: `From ${reward.stock} to ${stock}.`,
       });
       tx.afterCommit(() => this.stock.changed(id));
-      return this.records.read(tx, id);
     });
   }
 
   setPaused(staff: Actor, id: string, paused: boolean): Promise<OwnReward> {
-    return this.db.transaction(async (tx) => {
-      const reward = await this.lock(tx, staff, id);
+    return this.change(staff, id, async (tx, reward) => {
       if (!reward.live)
         throw conflict(
           'not_approved',
@@ -165,11 +125,40 @@ export class OwnRewardsService {
         });
         this.records.announceShop(tx);
       }
-      return this.records.read(tx, id);
     });
   }
 
-  private async lock(tx: Tx, staff: Actor, id: string) {
-    return ownedBy(staff, 'reward', await this.records.lock(tx, id));
+  protected async insert(
+    tx: Tx,
+    row: NewRow,
+    input: RewardInput,
+  ): Promise<void> {
+    await this.images.requireOwn(tx, row.partnerId, 'imageUrl', input.imageUrl);
+    await tx.orm
+      .insert(rewards)
+      .values({ ...input, ...row, supplied: input.stock });
+  }
+
+  /** Notes a new id. A known one with another quantity is refused, since it could mean either a correction or a second delivery. */
+  private async wasRestocked(
+    tx: Tx,
+    { id: rewardId, stock }: RewardFacts,
+    { id, quantity }: Restock,
+  ): Promise<boolean> {
+    if (!id) return false;
+    const [earlier] = await tx.orm
+      .select()
+      .from(restocks)
+      .where(and(eq(restocks.rewardId, rewardId), eq(restocks.id, id)));
+    if (!earlier) {
+      await tx.orm.insert(restocks).values({ rewardId, id, quantity });
+      return false;
+    }
+    if (earlier.quantity === quantity) return true;
+    const did = earlier.quantity > 0 ? 'added' : 'took away';
+    throw conflict(
+      'id_in_use',
+      `Your earlier try went through and ${did} ${Math.abs(earlier.quantity)}. There are ${stock} in stock. This change was not made.`,
+    );
   }
 }

@@ -1,86 +1,27 @@
 import { Injectable } from '@nestjs/common';
 import { links, type OwnReward, type RewardContent } from '@yvo/contract';
 import { eq, sql } from 'drizzle-orm';
-import { notFound } from '../../../common/api-error';
-import { Clock } from '../../../common/clock';
 import type { Queries, Tx } from '../../../database/database';
 import { rewards } from '../../../database/schema/shop';
 import { ImagesService } from '../../images/images.service';
-import { LiveUpdates } from '../../realtime/live-updates';
-import {
-  changeOf,
-  type Standing,
-  type Subject,
-  type Vettable,
-} from '../../vetting/vettable';
+import type { Subject } from '../../vetting/vettable';
+import { ListingRecords, type TakeDown } from '../listings/listing-records';
+import { REMOVED_TITLES } from '../listings/removed';
 
-const contentColumns = {
-  title: rewards.title,
-  description: rewards.description,
-  imageUrl: rewards.imageUrl,
-  cost: rewards.cost,
-};
-
-const standingColumns = {
-  id: rewards.id,
-  partnerId: rewards.partnerId,
-  version: rewards.version,
-  status: rewards.status,
-  stock: rewards.stock,
-};
+export type RewardFacts = Omit<OwnReward, keyof RewardContent>;
 
 @Injectable()
-export class RewardRecords implements Vettable<'reward'> {
+export class RewardRecords extends ListingRecords<'reward', RewardFacts> {
   readonly kind = 'reward';
+  readonly table = rewards;
   readonly link = links.ownReward;
 
-  constructor(
-    private readonly clock: Clock,
-    private readonly images: ImagesService,
-    private readonly live: LiveUpdates,
-  ) {}
-
-  select(queries: Queries) {
-    return queries.orm
-      .select({
-        ...contentColumns,
-        ...standingColumns,
-        rejectReason: rewards.rejectReason,
-        createdAt: rewards.createdAt,
-        change: changeOf<'reward'>(rewards.id, this.clock.iso()),
-      })
-      .from(rewards);
-  }
-
-  async read(queries: Queries, id: string): Promise<OwnReward> {
-    const [row] = await this.select(queries).where(eq(rewards.id, id));
-    if (!row) throw notFound(this.kind);
-    return row;
-  }
-
-  async lock(tx: Tx, id: string) {
-    const [row] = await tx.orm
-      .select({
-        ...standingColumns,
-        live: sql<boolean>`${rewards.status} in ('live', 'paused')`,
-        content: contentColumns,
-      })
-      .from(rewards)
-      .where(eq(rewards.id, id))
-      .for('no key update');
-    return row;
+  constructor(private readonly images: ImagesService) {
+    super();
   }
 
   async store(tx: Tx, id: string, content: RewardContent): Promise<void> {
     await tx.orm.update(rewards).set(content).where(eq(rewards.id, id));
-  }
-
-  async mark(
-    tx: Tx,
-    id: string,
-    standing: Standing | { status: 'live' | 'paused' },
-  ): Promise<void> {
-    await tx.orm.update(rewards).set(standing).where(eq(rewards.id, id));
   }
 
   /** An approved change leaves a paused reward paused. */
@@ -94,9 +35,39 @@ export class RewardRecords implements Vettable<'reward'> {
     this.announceShop(tx);
   }
 
+  /** The sweep refunds its codes, since a member's lock must come before the reward's. */
+  async takeDown(
+    tx: Tx,
+    { id, content }: Subject<'reward'>,
+    { reason }: TakeDown,
+  ): Promise<void> {
+    await this.close(tx, id, reason);
+    await this.store(tx, id, {
+      ...content,
+      title: REMOVED_TITLES.reward,
+      description: '',
+      imageUrl: null,
+    });
+    await this.images.withdraw(tx, content.imageUrl);
+    this.announceShop(tx);
+  }
+
   announceShop(tx: Tx): void {
     tx.afterCommit(() =>
       this.live.sendToAll('changed', { collections: ['rewards'] }),
     );
+  }
+
+  protected select(queries: Queries) {
+    const { title, description, imageUrl, cost, status, stock, supplied } =
+      rewards;
+    return queries.orm
+      .select({
+        facts: { ...this.factColumns(), status, stock, supplied },
+        live: sql<boolean>`${status} not in ('pending', 'rejected')`,
+        content: { title, description, imageUrl, cost },
+        withheld: this.withheldColumn(),
+      })
+      .from(rewards);
   }
 }

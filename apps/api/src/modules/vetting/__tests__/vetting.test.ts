@@ -234,17 +234,19 @@ test('an opportunity that ends unread leaves the queue', async () => {
 });
 
 test.each([
-  ['its partner cancels', (id) => steps.act('opportunity', id, 'cancel')],
+  [
+    'its partner cancels',
+    (id) => steps.act('opportunity', id, 'cancel'),
+    'Cancelled: Riverbank clean-up',
+  ],
   [
     'a moderator takes down',
-    (id) =>
-      steps.moderate(`opportunities/${id}/take-down`, {
-        reason: 'Private reason.',
-      }),
+    (id) => steps.takeDown('opportunity', id, 'Private reason.'),
+    'An opportunity was removed',
   ],
 ])(
   'when %s an opportunity, interested members hear and its change is dropped',
-  async (_name, cancel) => {
+  async (_name, cancel, title) => {
     const { id } = await steps.publish('opportunity');
     const member = await interestedIn({ id });
     const socket = await api.connect(member);
@@ -259,7 +261,7 @@ test.each([
 
     expect((await api.as(member).get('/calendar')).body.items).toEqual([]);
     const notices = await noticesOf(member);
-    expect(notices).toMatchObject([{ title: 'Cancelled: Riverbank clean-up' }]);
+    expect(notices).toMatchObject([{ title }]);
     const { body } = await api.as(member).get(`/opportunities/${id}`);
     expect(JSON.stringify([notices, body])).not.toContain('Private reason');
     await socket.settled();

@@ -17,6 +17,7 @@ import { afterSave } from '../afterSave';
 import { FormScreen } from '../FormScreen';
 import { isLive, latestOf } from '../standing';
 import { TAG_CHOICES } from '../tagChoices';
+import { useCreate } from '../useCreate';
 import {
   draftOf,
   EMPTY_DRAFT,
@@ -79,6 +80,7 @@ function useVenue(typedPin: string) {
 }
 
 function OpportunityForm({ title, draft, editing, copying }: Props) {
+  const create = useCreate(ownOpportunities);
   const form = useForm(enteredFields, draft, async (entered) => {
     const input = inputOf(
       entered,
@@ -87,7 +89,7 @@ function OpportunityForm({ title, draft, editing, copying }: Props) {
     );
     if (editing)
       return afterSave(await ownOpportunities.edit(editing.id, input));
-    const created = await ownOpportunities.create(input);
+    const created = await create(input);
     afterSave(created, links.ownOpportunity(created.id));
   });
   const { values, errors } = form;

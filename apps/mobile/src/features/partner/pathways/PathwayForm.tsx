@@ -20,6 +20,7 @@ import { afterSave } from '../afterSave';
 import { FormScreen } from '../FormScreen';
 import { isLive, latestOf } from '../standing';
 import { TAG_CHOICES } from '../tagChoices';
+import { useCreate } from '../useCreate';
 import { OrderedList } from './OrderedList';
 import {
   milestoneDraftOf,
@@ -68,9 +69,10 @@ function PathwayForm({
 }) {
   const [draft] = useState(() => draftOf(editing));
   const [checked, setChecked] = useState(false);
+  const create = useCreate(ownPathways);
   const form = useForm(pathwayFields, draft, async (input) => {
     if (editing) return afterSave(await ownPathways.edit(editing.id, input));
-    const created = await ownPathways.create(input);
+    const created = await create(input);
     afterSave(created, links.ownPathway(created.id));
   });
   function submit() {

@@ -11,6 +11,7 @@ import { useRemotePages } from '@/lib/useRemotePages';
 import { OwnRecord } from '../OwnRecord';
 import { RecordCard } from '../RecordCard';
 import { RecordListScreen } from '../RecordListScreen';
+import { isTakenDown } from '../standing';
 
 export function OwnPathwaysScreen() {
   const pages = useRemotePages('pathways', ownPathways.list);
@@ -46,12 +47,14 @@ export function OwnPathwayScreen() {
     <RemoteScreen
       title="Pathway"
       remote={remote}
-      footer={({ id }) => (
-        <Button
-          label="Edit"
-          onPress={() => router.push(paths.editPathway(id))}
-        />
-      )}
+      footer={(pathway) =>
+        !isTakenDown(pathway) && (
+          <Button
+            label="Edit"
+            onPress={() => router.push(paths.editPathway(pathway.id))}
+          />
+        )
+      }
     >
       {(pathway) => (
         <OwnRecord

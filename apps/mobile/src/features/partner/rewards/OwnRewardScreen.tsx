@@ -8,7 +8,7 @@ import { RemoteScreen } from '@/features/staff/RemoteScreen';
 import { useRecord } from '@/features/staff/useRecord';
 import { useAction } from '@/lib/useAction';
 import { OwnRecord } from '../OwnRecord';
-import { isLive } from '../standing';
+import { isLive, isTakenDown } from '../standing';
 import { RestockRow } from './RestockRow';
 
 const PAUSE = {
@@ -41,13 +41,17 @@ export function OwnRewardScreen() {
           standing={reward}
         >
           <Group>
-            <LinkRow
-              to={paths.editReward(reward.id)}
-              icon="edit-2"
-              title="Edit"
-            />
-            <RestockRow reward={reward} reload={remote.reload} />
-            {isLive(reward) && (
+            {!isTakenDown(reward) && (
+              <LinkRow
+                to={paths.editReward(reward.id)}
+                icon="edit-2"
+                title="Edit"
+              />
+            )}
+            {!isTakenDown(reward) && (
+              <RestockRow reward={reward} reload={remote.reload} />
+            )}
+            {(isLive(reward) || isTakenDown(reward)) && (
               <LinkRow
                 to={paths.redemptions(reward.id)}
                 icon="list"

@@ -1,13 +1,13 @@
 import type { OwnReward } from '@yvo/contract';
 import { restockFields } from '@yvo/rules';
 import { useState } from 'react';
-import { restockReward } from '@/api/partner';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { Row } from '@/components/ui/Row';
 import { TextField } from '@/components/ui/TextField';
 import { formatNumber } from '@/lib/format';
 import { useForm } from '@/lib/useForm';
+import { useRestock } from './useRestock';
 
 // A phone's number pad has no minus sign.
 const DIRECTIONS = [
@@ -24,9 +24,10 @@ export function RestockRow({
 }) {
   const [open, setOpen] = useState(false);
   const [direction, setDirection] = useState(1);
+  const restock = useRestock();
   // Reloads after a failure too: if only the reply was lost, the new figure shows that it worked.
   const form = useForm(restockFields, { quantity: '' }, ({ quantity }) =>
-    restockReward(reward.id, quantity * direction).finally(reload),
+    restock(reward.id, quantity * direction).finally(reload),
   );
   const inStock = `${formatNumber(reward.stock)} in stock`;
 

@@ -1,4 +1,4 @@
-import { links, type OwnReward } from '@yvo/contract';
+import { links, type OwnReward, type RewardInput } from '@yvo/contract';
 import { rewardFields } from '@yvo/rules';
 import { ownRewards } from '@/api/partner';
 import { TextField } from '@/components/ui/TextField';
@@ -9,6 +9,8 @@ import { afterSave } from '../afterSave';
 import { FormScreen } from '../FormScreen';
 import { PictureField } from '../PictureField';
 import { isLive, latestOf } from '../standing';
+import { useCreate } from '../useCreate';
+import { useRestock } from './useRestock';
 
 const PICTURE = { longestSide: 720, type: 'image/jpeg' } as const;
 
@@ -22,6 +24,19 @@ export function EditRewardScreen() {
   ) : (
     <LoadingScreen title={title} remote={remote} />
   );
+}
+
+/** An edit cannot set the stock, so a change to it between two tries is a restock. */
+function useCreateReward() {
+  const restock = useRestock();
+  return useCreate({
+    create: ownRewards.create,
+    async edit(id, { stock, ...content }: RewardInput) {
+      const edited = await ownRewards.edit(id, content);
+      if (stock !== edited.supplied) await restock(id, stock - edited.supplied);
+      return edited;
+    },
+  });
 }
 
 function RewardForm({
@@ -39,9 +54,10 @@ function RewardForm({
     cost: String(content?.cost ?? ''),
     stock: editing ? '0' : '',
   };
+  const create = useCreateReward();
   const form = useForm(rewardFields, draft, async ({ stock, ...edited }) => {
     if (editing) return afterSave(await ownRewards.edit(editing.id, edited));
-    const created = await ownRewards.create({ ...edited, stock });
+    const created = await create({ ...edited, stock });
     afterSave(created, links.ownReward(created.id));
   });
   return (
