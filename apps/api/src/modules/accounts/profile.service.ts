@@ -115,8 +115,9 @@ export class ProfileService implements OnModuleInit {
   /** Uses the first name only and always adds random digits, so that a stranger cannot guess the handle from a child's name. */
   async suggestHandle(name: string): Promise<HandleSuggestion> {
     const stem = /[a-z0-9]{1,12}/.exec(foldText(name))?.[0] ?? 'spark';
-    for (;;) {
-      const handle = `${stem}_${randomInt(10_000, 100_000)}`;
+    // A common name can use up its short numbers. Seven digits still fit beside the longest stem.
+    for (let least = 10_000; ; least = Math.min(least * 10, 1_000_000)) {
+      const handle = `${stem}_${randomInt(least, least * 10)}`;
       if (!(await this.db.orm.$count(users, eq(users.handle, handle))))
         return { handle };
     }

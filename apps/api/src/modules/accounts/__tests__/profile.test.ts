@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { startTestApi } from '../../../testing/test-api';
 
 let api;
@@ -153,4 +154,15 @@ test.each([
     .query({ name })
     .expect(200);
   expect(body.handle).toMatch(handle);
+});
+
+test('suggests a longer number once a name has used up the short ones', async () => {
+  await api.db.orm.execute(sql`
+    insert into users (handle, created_at) select 'sam_' || n, now() from generate_series(10000, 99999) n`);
+  const { body } = await api
+    .as(await api.make.member())
+    .get('/handles/suggestion')
+    .query({ name: 'Sam' })
+    .expect(200);
+  expect(body.handle).toMatch(/^sam_\d{6}$/);
 });
