@@ -19,14 +19,18 @@ import {
 } from 'drizzle-orm/pg-core';
 import { instant, oneOf, primaryId } from '../columns';
 
-export const partners = pgTable('partners', {
-  id: primaryId(),
-  name: text().notNull(),
-  verified: boolean().notNull().default(false),
-  logoUrl: text(),
-  version: integer().notNull().default(1),
-  createdAt: instant().notNull(),
-});
+export const partners = pgTable(
+  'partners',
+  {
+    id: primaryId(),
+    name: text().notNull(),
+    verified: boolean().notNull().default(false),
+    logoUrl: text(),
+    version: integer().notNull().default(1),
+    createdAt: instant().notNull(),
+  },
+  (table) => [index('partners_by_age').on(table.createdAt, table.id)],
+);
 
 export const users = pgTable(
   'users',
@@ -72,6 +76,9 @@ export const users = pgTable(
     index('users_by_partner')
       .on(table.partnerId)
       .where(sql`${table.partnerId} is not null`),
+    index('users_suspended')
+      .on(table.handle)
+      .where(sql`${table.suspendedAt} is not null`),
     index('users_to_erase')
       .on(table.deletedAt)
       .where(sql`${table.deletedAt} is not null and ${table.erasedAt} is null`),

@@ -25,6 +25,7 @@ export const notifications = pgTable(
   (table) => [
     oneOf('notifications_type', table.type, NOTIFICATION_TYPES),
     index('notifications_by_user').on(table.userId, table.createdAt, table.id),
+    index('notifications_by_target').on(table.target),
     index('notifications_by_age').on(table.createdAt),
     index('notifications_unread')
       .on(table.userId)

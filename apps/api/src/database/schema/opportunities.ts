@@ -93,8 +93,11 @@ export const opportunities = pgTable(
       table.startAt,
     ),
     index('opportunities_by_place')
-      .on(table.mapCell, table.endAt)
+      .on(table.mapCell, table.endAt, table.startAt)
       .where(sql`${table.status} = 'published'`),
+    // These two serve the jobs that announce and remind.
+    index('opportunities_by_publication').on(table.publishedAt),
+    index('opportunities_by_start').on(table.startAt),
   ],
 );
 

@@ -81,7 +81,10 @@ export const taskCompletions = pgTable(
       .references(() => tasks.id),
     completedAt: instant().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.userId, table.taskId] })],
+  (table) => [
+    primaryKey({ columns: [table.userId, table.taskId] }),
+    index('task_completions_by_task').on(table.taskId),
+  ],
 );
 
 export const milestoneCompletions = pgTable(

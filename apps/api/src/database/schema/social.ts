@@ -70,7 +70,10 @@ export const blocks = pgTable(
     displayName: text().notNull(),
     createdAt: instant().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.blockerId, table.blockedId] })],
+  (table) => [
+    primaryKey({ columns: [table.blockerId, table.blockedId] }),
+    index('blocks_by_blocked').on(table.blockedId),
+  ],
 );
 
 const transactionId = customType<{ data: string }>({ dataType: () => 'xid8' });

@@ -3,7 +3,7 @@ import { currentStreak, longestStreak, weekIndex, weekStart } from '@yvo/rules';
 import { sql } from 'drizzle-orm';
 import { signedOut } from '../../common/api-error';
 import type { Queries } from '../../database/database';
-import { statement } from '../../database/statement';
+import { plannedOnce } from '../../database/planned-once';
 
 const CHART_WEEKS = 12;
 
@@ -14,7 +14,7 @@ interface Row {
   milestones: Progress['milestones'];
 }
 
-const selectProgress = statement<{ userId: string; fromWeek: number }, Row>(
+const selectProgress = plannedOnce<{ userId: string; fromWeek: number }, Row>(
   ({ userId, fromWeek }) => sql`
     select
       (select time_zone from opportunities where id = (

@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { readTimeCursor, toPage, type PageDto } from '../../common/paging';
 import type { Queries } from '../../database/database';
 import { cards, CHOSEN, type Card, type ViewerParams } from './card.sql';
-import { plannedOnce } from './planned-once';
+import { plannedOnce } from '../../database/planned-once';
 
 type CalendarParams = ViewerParams & {
   cursorAt: string;

@@ -23,7 +23,7 @@ import {
   type FilterParams,
   type SeekerParams,
 } from './matching.sql';
-import { plannedOnce } from './planned-once';
+import { plannedOnce } from '../../database/planned-once';
 
 /** The most rows that each reason brings into a mirror. */
 export const KEPT = {
@@ -59,7 +59,7 @@ export const latestSwipes = plannedOnce<ViewerParams, Id>(
 
 export const startingBy = plannedOnce<AreaParams & { by: string }, Id>(
   (p) => sql`
-    select o.id from opportunities o where (o.start_at <= ${p.by}) is true and ${liveInArea(p)}
+    select o.id from opportunities o where o.start_at <= ${p.by} and ${liveInArea(p)}
     order by ${remoteness(p)}, o.id limit ${KEPT.onSoon}`,
 );
 

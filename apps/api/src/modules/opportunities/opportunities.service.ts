@@ -26,7 +26,7 @@ import {
   tagRank,
   type SeekerParams,
 } from './matching.sql';
-import { plannedOnce } from './planned-once';
+import { plannedOnce } from '../../database/planned-once';
 
 const matchesField = numberField({ min: 0, max: TAGS.length, whole: true });
 

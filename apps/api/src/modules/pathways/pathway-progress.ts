@@ -73,8 +73,9 @@ const findUnpaid = statement<
 >(
   ({ pathwayId }) => sql`
     select c.user_id as "userId", m.id as "milestoneId"
-    from ${LIVE_TASKS} join task_completions c on c.task_id = t.id
+    from ${LIVE_TASKS} cross join lateral (select user_id from task_completions where task_id = t.id offset 0) c
     where (${pathwayId}::uuid is null or p.id = ${pathwayId})
+      and exists (select from tasks gone where gone.milestone_id = m.id and gone.retired_at is not null)
       and not exists (select from milestone_completions r where r.user_id = c.user_id and r.milestone_id = m.id)
     group by c.user_id, m.id having not ${hasOpenTask(sql`c.user_id`, sql`m.id`)}`,
 );

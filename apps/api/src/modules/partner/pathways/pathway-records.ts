@@ -109,12 +109,21 @@ export class PathwayRecords extends ListingRecords<'pathway', PathwayFacts> {
       .update(milestones)
       .set({ title: REMOVED_TITLES.milestone })
       .where(inPathway);
+    // With the ids at hand, PostgreSQL sees how few completions are theirs.
+    const own = await tx.orm
+      .select({ id: tasks.id })
+      .from(tasks)
+      .innerJoin(milestones, eq(milestones.id, tasks.milestoneId))
+      .where(inPathway);
     const started = await tx.orm
       .selectDistinct({ userId: taskCompletions.userId })
       .from(taskCompletions)
-      .innerJoin(tasks, eq(tasks.id, taskCompletions.taskId))
-      .innerJoin(milestones, eq(milestones.id, tasks.milestoneId))
-      .where(inPathway);
+      .where(
+        inArray(
+          taskCompletions.taskId,
+          own.map((task) => task.id),
+        ),
+      );
     await this.notifier.send(
       tx,
       started.map(({ userId }) => userId),

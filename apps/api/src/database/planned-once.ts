@@ -1,5 +1,5 @@
 import { sql, type SQL } from 'drizzle-orm';
-import { statement, type Placeholders } from '../../database/statement';
+import { statement, type Placeholders } from './statement';
 
 const SQL_TYPES = {
   id: 'uuid',
@@ -18,6 +18,7 @@ const SQL_TYPES = {
   filterBits: 'int',
   serviceOnly: 'boolean',
   patterns: 'text[]',
+  fromWeek: 'int',
   cursorRank: 'int',
   cursorAt: 'timestamptz',
   cursorId: 'uuid',
