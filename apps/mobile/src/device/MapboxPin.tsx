@@ -23,13 +23,19 @@ const PIN = {
   circleStrokeColor: colors.page,
 };
 
+let prepared: Promise<void> | undefined;
+
+/** Only once: on Android, each call about telemetry makes a hidden map and never destroys it. */
+function prepareMapbox(token: string) {
+  prepared ??= setAccessToken(token).then(() => setTelemetryEnabled(false));
+  return prepared;
+}
+
 /** A pin on a map that cannot be moved. */
 export default function MapboxPin({ token, at, onFail }: VenueMapProps) {
   const [ready, setReady] = useState(false);
   useEffect(() => {
-    setAccessToken(token)
-      .then(() => setTelemetryEnabled(false))
-      .then(() => setReady(true), onFail);
+    prepareMapbox(token).then(() => setReady(true), onFail);
   }, [token, onFail]);
   if (!ready) return <View style={styles.map} />;
 
@@ -42,6 +48,8 @@ export default function MapboxPin({ token, at, onFail }: VenueMapProps) {
       rotateEnabled={false}
       pitchEnabled={false}
       scaleBarEnabled={false}
+      // Android's default is drawn outside the view tree, so a card's corners and a screen's fade would miss it.
+      surfaceView={false}
       onMapLoadingError={onFail}
       style={styles.map}
     >

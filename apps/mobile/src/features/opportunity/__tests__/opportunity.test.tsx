@@ -78,3 +78,13 @@ test('with a token the pin shows, view only and without telemetry, and the addre
   expect(maps()).toEqual([]);
   expect(screen.getByText('1 Sample Street')).toBeOnTheScreen();
 });
+
+test('Mapbox is set up once, however many maps are opened', async () => {
+  build.mapboxToken = 'pk.sample';
+  await openMemberWith([]);
+  for (const title of ['A', 'B']) {
+    renderUi(<VenueCard opportunity={sampleCard(title)} />);
+    await waitFor(() => expect(maps()).toHaveLength(1));
+  }
+  expect(setTelemetryEnabled).toHaveBeenCalledTimes(1);
+});
