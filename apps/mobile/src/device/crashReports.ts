@@ -5,7 +5,7 @@ const { sentryDsn } = build;
 // Without a DSN, Sentry's code is never run, and a browser never downloads it.
 const sentry = sentryDsn
   ? import('./sentry')
-      .then(({ startSentry }) => startSentry({ dsn: sentryDsn }))
+      .then(({ startSentry }) => startSentry(sentryDsn))
       .catch(() => undefined)
   : undefined;
 

@@ -1,17 +1,14 @@
-import {
-  captureException,
-  init,
-  setUser,
-  type ReactNativeOptions,
-} from '@sentry/react-native';
+import { captureException, init, setUser } from '@sentry/react-native';
+import Constants from 'expo-constants';
+import { keptReports } from './keptReports';
 import { scrubBreadcrumb, scrubEvent } from './scrubCrashReport';
 
-export function startSentry(
-  destination: Pick<ReactNativeOptions, 'dsn' | 'transport'>,
-) {
+export function startSentry(dsn: string) {
   init({
-    ...destination,
-    // The native SDKs write reports of their own, with whole URLs, that the scrubbing below never sees.
+    dsn,
+    release: `yvo@${Constants.expoConfig?.version}`,
+    transport: keptReports,
+    // The native SDKs write reports of their own, whose messages the scrubbing below never sees.
     enableNative: false,
     enableAutoSessionTracking: false,
     sendClientReports: false,

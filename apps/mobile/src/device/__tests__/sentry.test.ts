@@ -1,5 +1,8 @@
-import { afterAll, expect, it } from '@jest/globals';
+import { afterAll, beforeEach, expect, it, jest } from '@jest/globals';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
 import * as Sentry from '@sentry/react-native';
+import { waitFor } from '@testing-library/react-native';
 import { ApiFailure } from '@/api/failure';
 import { startSentry } from '../sentry';
 
@@ -18,14 +21,28 @@ const SECRETS = {
   tile: '8408/12178',
 };
 
-const sent: unknown[] = [];
-const reporter = startSentry({
-  dsn: 'http://public@127.0.0.1/1',
-  transport: () => ({
-    send: async (envelope) => (sent.push(envelope), {}),
-    flush: async () => true,
-  }),
+const DSN = 'http://public@127.0.0.1/1';
+
+let sent, answer;
+global.fetch = jest.fn(async (_url, { body }) => {
+  const reply = await answer();
+  if (reply.status === 200) sent.push(body);
+  return reply;
 });
+beforeEach(() => {
+  sent = [];
+  answer = async () => ({ status: 200 });
+});
+
+const kept = () => AsyncStorage.getAllKeys();
+const allSent = async () => {
+  await Sentry.flush();
+  await waitFor(async () => expect(await kept()).toEqual([]));
+};
+const comeOnline = () =>
+  NetInfo.addEventListener.mock.lastCall[0]({ isConnected: true });
+
+const reporter = startSentry(DSN);
 afterAll(() => Sentry.close());
 
 it('sends the error and the user id, and nothing else about the member', async () => {
@@ -62,9 +79,9 @@ it('sends the error and the user id, and nothing else about the member', async (
       { cause },
     ),
   );
-  await Sentry.flush();
+  await allSent();
 
-  const report = JSON.stringify(sent);
+  const [report] = sent;
   expect(sent).toHaveLength(1);
   expect(report).toContain('Bad fix');
   expect(report).toContain('"url":"/api/v1/discover"');
@@ -78,8 +95,50 @@ it('sends the error and the user id, and nothing else about the member', async (
 it('names nobody after sign-out', async () => {
   reporter.setUser(null);
   reporter.report(new Error('After sign-out'));
-  await Sentry.flush();
-  const report = JSON.stringify(sent.at(-1));
+  await allSent();
+  const [report] = sent;
   expect(report).toContain('After sign-out');
   expect(report).not.toContain(USER_ID);
+});
+
+it.each([
+  ['offline', () => Promise.reject(new TypeError('Network request failed'))],
+  ['Sentry is down', async () => ({ status: 503 })],
+])(
+  'keeps the latest ten reports while %s, then sends each once',
+  async (_when, failure) => {
+    answer = failure;
+    for (let count = 1; count <= 12; count++) {
+      reporter.report(new Error(`Fault ${count}`));
+      await Sentry.flush();
+    }
+    expect(sent).toEqual([]);
+
+    answer = async () => ({ status: 200 });
+    comeOnline();
+    comeOnline();
+    await allSent();
+    const faults = sent.map((body) => {
+      const [{ event_id }, { type }, event] = body.split('\n').map(JSON.parse);
+      expect([type, event_id]).toEqual(['event', event.event_id]);
+      return event.exception.values[0].value;
+    });
+    expect(faults).toEqual(
+      Array.from({ length: 10 }, (_, index) => `Fault ${index + 3}`),
+    );
+  },
+);
+
+it('has saved a report by the time that a fatal error ends the app, and sends it at the next start', async () => {
+  answer = () => new Promise(() => undefined);
+  reporter.report(new Error('Fatal'));
+  await Sentry.flush();
+  expect(await kept()).toHaveLength(1);
+  await waitFor(() => expect(fetch.mock.lastCall[1].body).toContain('Fatal'));
+
+  answer = async () => ({ status: 200 });
+  startSentry(DSN);
+  comeOnline();
+  await allSent();
+  expect(sent).toEqual([expect.stringContaining('Fatal')]);
 });
