@@ -8,13 +8,27 @@ const [file, ...args] = process.argv.slice(2);
 
 process.chdir(root);
 Object.assign(process.env, {
-  EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
   NX_DAEMON: 'false',
   NX_NO_CLOUD: 'true',
 });
 
+function leaveGlobalInstall({ env }) {
+  // To build a git URL, npm runs `npm install` in a temporary clone. It hands that `--global` too, and so links the clone.
+  if (
+    env.npm_config_global &&
+    env._PACOTE_NO_PREPARE_ &&
+    !env.npm_config_install_links
+  )
+    throw new Error(
+      'Add --install-links to install a git URL with --global. Without it npm leaves a link to a folder that it deletes.',
+    );
+  // The npm commands that build this checkout would inherit it.
+  delete env.npm_config_global;
+}
+
 async function main() {
+  leaveGlobalInstall(process);
   installIfNeeded();
   require('./compile-on-import').compileOnImport(root);
   process.setSourceMapsEnabled(true);

@@ -41,17 +41,33 @@ async function tarball() {
   return `./${readdirSync(folder).find((name) => name.endsWith('.tgz'))}`;
 }
 
+const gitUrl = () => `git+${pathToFileURL(REPOSITORY_ROOT)}`;
+
+const globalFlags = () => ['--global', `--prefix=${folder}`];
+
+async function installInFolder(...args) {
+  await npm(folder, 'install', ...args);
+  return join(folder, 'node_modules/.bin/yvo');
+}
+
+async function installGlobally(...args) {
+  await npm(folder, 'install', ...globalFlags(), ...args);
+  return join(folder, 'bin/yvo');
+}
+
 test.each([
-  ['npm pack', tarball],
-  ['a git URL', () => `git+${pathToFileURL(REPOSITORY_ROOT)}`],
+  ['npm pack', async () => installInFolder(await tarball())],
+  ['npm pack, globally', async () => installGlobally(await tarball())],
+  ['a git URL', () => installInFolder(gitUrl())],
+  ['a git URL, globally', () => installGlobally('--install-links', gitUrl())],
 ])(
   'installed from %s, yvo serves the demo and the web app',
-  async (_how, source) => {
-    await npm(folder, 'install', await source());
+  async (_how, install) => {
+    const command = await install();
     const port = await freePort();
     const origin = `http://127.0.0.1:${port}`;
     demo = new ServerProcess({
-      command: join(folder, 'node_modules/.bin/yvo'),
+      command,
       args: ['demo'],
       options: { cwd: folder, env: { PATH: env.PATH, PORT: `${port}` } },
       isReady: (output) => output.includes(origin),
@@ -76,3 +92,9 @@ test.each([
   },
   INSTALL_TIMEOUT_MS,
 );
+
+test('a global install from a git URL that npm would leave broken names the missing flag', async () => {
+  await expect(installGlobally(gitUrl())).rejects.toMatchObject({
+    stderr: expect.stringContaining('Add --install-links'),
+  });
+});
