@@ -1,3 +1,3 @@
 import { launch } from './launch';
 
-export const run = (args: string[]) => launch(args);
+export const run = (args: string[]) => void launch(args);

@@ -75,6 +75,7 @@ const config: ExpoConfig = {
       },
     ],
     '@rnmapbox/maps',
+    './release/withFreshBundle',
   ],
   extra: {
     apiUrl: process.env.API_URL || undefined,

@@ -2,13 +2,20 @@ const { tmpdir, userInfo } = require('node:os');
 const { join } = require('node:path');
 const { getConfig } = require('expo/config');
 const { getDefaultConfig } = require('expo/metro-config');
+const { checkApiUrl } = require('./release/checkApiUrl');
 
 const config = getDefaultConfig(__dirname);
+const { extra } = getConfig(__dirname, { skipPlugins: true }).exp;
+
+// Every release build for a phone bundles through here, whether Expo, Gradle or Xcode started it.
+const { getTransformOptions } = config.transformer;
+config.transformer.getTransformOptions = (entries, bundle, ...rest) => {
+  if (!bundle.dev && bundle.platform !== 'web') checkApiUrl(extra.apiUrl);
+  return getTransformOptions(entries, bundle, ...rest);
+};
 
 // The web build inlines these settings into a module that Metro would otherwise take from its cache.
-config.cacheVersion = JSON.stringify(
-  getConfig(__dirname, { skipPlugins: true }).exp.extra,
-);
+config.cacheVersion = JSON.stringify(extra);
 
 // The default folder is shared by all users of a machine, and only the first can write to it.
 const CacheStore = config.cacheStores[0].constructor;

@@ -129,5 +129,15 @@ export const SUITES: Suite[] = [
         `npm run -s bundles -w @yvo/mobile -- ${process.platform === 'linux' && process.arch === 'arm64' ? '--no-bytecode' : ''}`,
       ),
   },
-  { name: 'package', forRelease: true, run: () => jest(named('release')) },
+  {
+    name: 'phones',
+    usesBuild: true,
+    forRelease: true,
+    run: () => jest('phones.release.test'),
+  },
+  {
+    name: 'package',
+    forRelease: true,
+    run: () => jest('package.release.test'),
+  },
 ];

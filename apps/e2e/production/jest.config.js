@@ -2,4 +2,5 @@
 module.exports = {
   ...require('../../../jest.node.config'),
   testMatch: ['<rootDir>/*.test.ts'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/../../mobile/src/$1' },
 };

@@ -1,7 +1,7 @@
 import { expect, it } from '@jest/globals';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { MODULES, prebuiltFile } from '@/testing/prebuild';
+import { MODULES, prebuiltFiles } from '@/testing/prebuild';
 
 /** Gradle merges these into the app's own. */
 function libraryManifests(): string[] {
@@ -16,8 +16,13 @@ function libraryManifests(): string[] {
     .map((path) => readFileSync(path, 'utf8'));
 }
 
+const [manifest, gradle] = prebuiltFiles(
+  'android',
+  'app/src/main/AndroidManifest.xml',
+  'app/build.gradle',
+);
+
 it('the Android project has no background location, microphone, tracking or backup', () => {
-  const manifest = prebuiltFile('android', 'app/src/main/AndroidManifest.xml');
   const entries = [manifest, ...libraryManifests()].flatMap(
     (xml) => xml.match(/<uses-permission[^>]*>/g) ?? [],
   );
@@ -40,4 +45,8 @@ it('the Android project has no background location, microphone, tracking or back
   ]);
   expect(manifest).toContain('android:allowBackup="false"');
   expect(manifest).toContain('android:scheme="yvo"');
+});
+
+it('a release bundles afresh each time, so that its API_URL is checked each time', () => {
+  expect(gradle).toMatch(/createBundle.*\s+outputs.upToDateWhen { false }/);
 });

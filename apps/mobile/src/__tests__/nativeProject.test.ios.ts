@@ -1,8 +1,8 @@
 import { expect, it } from '@jest/globals';
-import { prebuiltFile } from '@/testing/prebuild';
+import { prebuiltFiles } from '@/testing/prebuild';
 
 it('the iOS project asks for the camera, photos and when-in-use location only, in our own words', () => {
-  const plist = prebuiltFile('ios', 'YouthVolunteer/Info.plist');
+  const [plist] = prebuiltFiles('ios', 'YouthVolunteer/Info.plist');
   const reasons = [
     ...plist.matchAll(/<key>(\w+UsageDescription)<\/key>\s*<string>(.*?)</g),
   ].map(([, key, reason]) => [key, reason]);

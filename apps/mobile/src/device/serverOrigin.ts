@@ -1,12 +1,11 @@
-import { API_PREFIX } from '@yvo/contract';
-import Constants from 'expo-constants';
 import { build } from '@/constants/build';
 
-const DEMO_PORT = 3000;
+const demoPort = process.env.EXPO_PUBLIC_DEMO_PORT ?? '3000';
 
-const bundlerHost = Constants.expoConfig?.hostUri?.replace(/:\d+$/, '');
-
-/** A release build is given its server. In development it is the demo on the computer that serves the bundle. */
-export const serverOrigin =
-  build.apiUrl?.replace(new RegExp(`(${API_PREFIX})?/*$`), '') ??
-  `http://${bundlerHost ?? 'localhost'}:${DEMO_PORT}`;
+/**
+ * A release build is given its server. In development it is the demo on the computer that serves the bundle,
+ * which Expo puts in `location`. The manifest's `hostUri` would not do: a plain debug build loads no manifest.
+ */
+export const serverOrigin = build.apiUrl
+  ? new URL(build.apiUrl).origin
+  : `http://${globalThis.location.hostname}:${demoPort}`;

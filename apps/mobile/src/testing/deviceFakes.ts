@@ -4,6 +4,9 @@ import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
 
+// In development, Expo sets this to where the bundle came from.
+Object.assign(globalThis, { location: new URL('http://localhost:8081') });
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual(
     '@react-native-async-storage/async-storage/jest/async-storage-mock',

@@ -13,11 +13,11 @@ const APP = join(__dirname, '../..');
 
 export const MODULES = join(APP, '../../node_modules');
 
-/** Generates a native project in a throwaway copy of the app, which needs no native SDK, and returns one of its files. */
-export function prebuiltFile(platform: 'ios' | 'android', path: string) {
+/** Generates a native project in a throwaway copy of the app, which needs no native SDK, and returns some of its files. */
+export function prebuiltFiles(platform: 'ios' | 'android', ...paths: string[]) {
   const copy = mkdtempSync(join(tmpdir(), 'yvo-prebuild-'));
   try {
-    for (const name of ['app.config.ts', 'package.json', 'assets'])
+    for (const name of ['app.config.ts', 'package.json', 'assets', 'release'])
       cpSync(join(APP, name), join(copy, name), { recursive: true });
     symlinkSync(MODULES, join(copy, 'node_modules'));
     execFileSync(
@@ -34,7 +34,9 @@ export function prebuiltFile(platform: 'ios' | 'android', path: string) {
         },
       },
     );
-    return readFileSync(join(copy, platform, path), 'utf8');
+    return paths.map((path) =>
+      readFileSync(join(copy, platform, path), 'utf8'),
+    );
   } finally {
     rmSync(copy, { recursive: true });
   }
