@@ -23,6 +23,8 @@ const PIN = {
   circleStrokeColor: colors.page,
 };
 
+const GIVE_UP_MS = 20_000;
+
 let prepared: Promise<void> | undefined;
 
 /** Only once: on Android, each call about telemetry makes a hidden map and never destroys it. */
@@ -37,6 +39,13 @@ export default function MapboxPin({ token, at, onFail }: VenueMapProps) {
   useEffect(() => {
     prepareMapbox(token).then(() => setReady(true), onFail);
   }, [token, onFail]);
+  // On Android the library never calls onMapLoadingError, and would leave a blank box.
+  const [drawn, setDrawn] = useState(false);
+  useEffect(() => {
+    if (drawn) return;
+    const timer = setTimeout(onFail, GIVE_UP_MS);
+    return () => clearTimeout(timer);
+  }, [drawn, onFail]);
   if (!ready) return <View style={styles.map} />;
 
   const coordinates = [at.lng, at.lat];
@@ -45,11 +54,13 @@ export default function MapboxPin({ token, at, onFail }: VenueMapProps) {
       styleURL={`mapbox://styles/${MAP_STYLE}`}
       scrollEnabled={false}
       zoomEnabled={false}
+      gestureSettings={{ quickZoomEnabled: false }}
       rotateEnabled={false}
       pitchEnabled={false}
       scaleBarEnabled={false}
       // Android's default is drawn outside the view tree, so a card's corners and a screen's fade would miss it.
       surfaceView={false}
+      onDidFinishLoadingMap={() => setDrawn(true)}
       onMapLoadingError={onFail}
       style={styles.map}
     >

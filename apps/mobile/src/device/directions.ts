@@ -5,7 +5,7 @@ import { Linking, Platform } from 'react-native';
 export const openDirections = ({ lat, lng }: Coordinates) =>
   Linking.openURL(
     Platform.select({
-      ios: `maps:?daddr=${lat},${lng}`,
+      ios: `https://maps.apple.com/?daddr=${lat},${lng}`,
       android: `geo:${lat},${lng}?q=${lat},${lng}`,
       default: `https://www.openstreetmap.org/?mlat=${lat}&mlon=${lng}&zoom=16`,
     }),

@@ -1,3 +1,4 @@
+import { isRecord } from '@yvo/rules';
 import { File, Paths } from 'expo-file-system';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
@@ -17,4 +18,8 @@ export async function shareFile({ name, mimeType, content }: TextFile) {
 }
 
 /** Opens the print dialog, which can also save a PDF. The caller escapes what goes into the page. */
-export const printPage = (html: string) => printAsync({ html });
+export const printPage = (html: string) =>
+  printAsync({ html }).catch((error: unknown) => {
+    // iOS reports a closed dialog as an error.
+    if (!isRecord(error) || error.code !== 'ERR_PRINT_INCOMPLETE') throw error;
+  });

@@ -1,6 +1,6 @@
 import { expect, jest, test } from '@jest/globals';
 import { setTelemetryEnabled } from '@rnmapbox/maps';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { build } from '@/constants/build';
 import { renderUi } from '@/testing/renderUi';
 import { openMemberWith, sampleCard } from './sampleCards';
@@ -87,4 +87,19 @@ test('Mapbox is set up once, however many maps are opened', async () => {
     await waitFor(() => expect(maps()).toHaveLength(1));
   }
   expect(setTelemetryEnabled).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['leaves if it is never drawn, though Android reports no error', false, 0],
+  ['stays once it is drawn', true, 1],
+])('the map %s', async (_outcome, drawn, mapsLeft) => {
+  build.mapboxToken = 'pk.sample';
+  await openMemberWith([]);
+  jest.useFakeTimers();
+  renderUi(<VenueCard opportunity={sampleCard('A')} />);
+  await waitFor(() => expect(maps()).toHaveLength(1));
+  if (drawn) fireEvent(maps()[0], 'didFinishLoadingMap');
+  act(() => jest.advanceTimersByTime(20_000));
+  jest.useRealTimers();
+  expect(maps()).toHaveLength(mapsLeft);
 });
