@@ -1,4 +1,4 @@
-# NOT RUN: written without a Docker engine at hand. See docs/operating.md.
+# NOT RUN: `docker compose config` accepts it, but it has never met a Docker engine. See docs/operating.md.
 # Put POSTGRES_PASSWORD (letters and digits) and SMTP_URL with MAIL_FROM, or SMS_URL, in a .env file beside this one.
 services:
   api:
@@ -6,8 +6,12 @@ services:
       context: .
       args: [MAPBOX_TOKEN, SENTRY_DSN]
     restart: unless-stopped
+    # Passes on a stop signal that comes before the server listens.
+    init: true
     env_file: .env
     environment:
+      HOST: 0.0.0.0
+      PORT: '3000'
       DATABASE_URL: postgres://yvo:${POSTGRES_PASSWORD:?Set POSTGRES_PASSWORD in .env}@postgres/yvo
       REDIS_URL: redis://redis
       TRUSTED_PROXIES: '1'
