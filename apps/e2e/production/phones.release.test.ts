@@ -53,7 +53,6 @@ async function startWithLan() {
         PORT: `${ports[0]}`,
         RCT_METRO_PORT: `${ports[1]}`,
         DATA_DIR: join(folder, 'demo'),
-        API_URL: 'https://left-over.invalid',
       },
     },
     isReady: () => answers(`${bundler}/status`),
