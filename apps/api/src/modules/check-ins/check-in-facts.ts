@@ -1,8 +1,9 @@
 import type { Opportunity } from '@yvo/contract';
 import { LONGEST_TRAVEL_HOURS, type Sighting, type Venue } from '@yvo/rules';
 import { sql } from 'drizzle-orm';
+import type { Queries } from '../../database/database';
 import { memberVersion } from '../../database/lock-member';
-import { statement } from '../../database/statement';
+import { statement, type Placeholders } from '../../database/statement';
 import { friendIds } from '../activity/friend-ids';
 import { nextCheckInTasks, type NextTask } from '../pathways/pathway-progress';
 
@@ -18,11 +19,13 @@ export interface CheckInFacts
   memberVersion: string;
 }
 
-/** No row for an opportunity that members have never been shown. It holds while the member is locked, or still has this version. */
-export const selectFacts = statement<
-  { userId: string; opportunityId: string; capturedAt: string },
-  CheckInFacts
->(({ userId, opportunityId, capturedAt }) => {
+export interface Attempt {
+  userId: string;
+  opportunityId: string;
+  capturedAt: string;
+}
+
+function factsOf({ userId, opportunityId, capturedAt }: Placeholders<Attempt>) {
   const has = (status: string) =>
     sql`exists (select from check_ins where user_id = ${userId} and opportunity_id = ${opportunityId} and status = ${status})`;
   const travel = sql`make_interval(hours => ${LONGEST_TRAVEL_HOURS})`;
@@ -39,4 +42,37 @@ export const selectFacts = statement<
       ${nextCheckInTasks(userId, sql`o.tags`)} as "nextTasks",
       ${friendIds(userId)} as friends, ${memberVersion(userId)} as "memberVersion"
     from opportunities o where o.id = ${opportunityId} and o.published_at is not null`;
-});
+}
+
+/** No row for an opportunity that members have never been shown. It holds while the member is locked, or still has this version. */
+export const selectFacts = statement<Attempt, CheckInFacts>(factsOf);
+
+// The subqueries hide the lists' length, or PostgreSQL would plan afresh for each call.
+const selectFactsOfEach = statement<
+  { userIds: string[]; opportunityIds: string[]; times: string[] },
+  CheckInFacts & { nth: number }
+>(
+  (p) => sql`
+    select asked.nth, facts.*
+    from unnest((select ${p.userIds}::uuid[]), (select ${p.opportunityIds}::uuid[]), (select ${p.times}::timestamptz[]))
+      with ordinality asked (member_id, target_id, made_at, nth),
+    lateral (${factsOf({
+      userId: sql`asked.member_id`,
+      opportunityId: sql`asked.target_id`,
+      capturedAt: sql`asked.made_at`,
+    })} offset 0) facts`,
+);
+
+/** `selectFacts` for a crowd, in one round trip. */
+export async function readFactsOfEach(
+  queries: Queries,
+  attempts: Attempt[],
+): Promise<Map<Attempt, CheckInFacts | undefined>> {
+  const rows = await queries.all(selectFactsOfEach, {
+    userIds: attempts.map(({ userId }) => userId),
+    opportunityIds: attempts.map(({ opportunityId }) => opportunityId),
+    times: attempts.map(({ capturedAt }) => capturedAt),
+  });
+  const found = new Map(rows.map((facts) => [facts.nth, facts]));
+  return new Map(attempts.map((each, index) => [each, found.get(index + 1)]));
+}

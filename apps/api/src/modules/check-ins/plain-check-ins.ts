@@ -3,6 +3,7 @@ import type { CheckInItem } from '@yvo/contract';
 import { isImpossibleTravel } from '@yvo/rules';
 import { sql } from 'drizzle-orm';
 import { Clock } from '../../common/clock';
+import { batched } from '../../database/batched';
 import { Database } from '../../database/database';
 import { isDuplicateKey, isRetryable } from '../../database/errors';
 import { lockUnchangedMember } from '../../database/lock-member';
@@ -13,7 +14,7 @@ import {
   type Receipt,
   type SyncAnswer,
 } from '../sync/sync.service';
-import { selectFacts } from './check-in-facts';
+import { readFactsOfEach, type Attempt } from './check-in-facts';
 import {
   CheckInPayout,
   isPlainPayment,
@@ -39,6 +40,10 @@ const storeAndPay = statement<NewRow & Payment & Receipt & { version: string }>(
 /** Most check-ins are accepted and only pay. These take one read and one write, where a transaction takes eight round trips. */
 @Injectable()
 export class PlainCheckIns {
+  private readonly readFacts = batched((attempts: Attempt[]) =>
+    readFactsOfEach(this.db, attempts),
+  );
+
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
@@ -50,7 +55,7 @@ export class PlainCheckIns {
     member: Attendee,
     item: CheckInItem,
   ): Promise<SyncAnswer | null> {
-    const facts = await this.db.first(selectFacts, {
+    const facts = await this.readFacts({
       userId: member.id,
       opportunityId: item.opportunityId,
       capturedAt: item.capturedAt,

@@ -76,6 +76,26 @@ test('a crowd at one event is all paid', async () => {
   ).toHaveLength(60);
 });
 
+test('members who check in at the same moment each get their own answer', async () => {
+  const visits = await Promise.all(
+    Array.from({ length: 30 }, async (_, n) => ({
+      member: await api.make.member(),
+      venue: await onNow(api, {
+        chipValue: n + 1,
+        status: n % 3 ? 'published' : 'pending',
+      }),
+    })),
+  );
+  const results = await Promise.all(
+    visits.map(({ member, venue }) =>
+      api.sync(member, checkInItem(api, venue)),
+    ),
+  );
+  expect(
+    results.flat().map(({ award, rejectCode }) => award?.chips ?? rejectCode),
+  ).toEqual(visits.map((_, n) => (n % 3 ? n + 1 : 'cancelled')));
+});
+
 test("a milestone's last two tasks, done at once, pay its bonus once", async () => {
   const { taskIds } = await makePathway(api, ['manual', 'animals']);
   for (let round = 0; round < ROUNDS; round++) {
