@@ -9,7 +9,11 @@ import { installation } from './schema/system';
 export const MIGRATIONS_FOLDER = join(__dirname, '../../migrations');
 
 /** Brings the tables up to date, and marks a new database with its mode. Processes that start together take turns. */
-export function migrateDatabase(db: Database, mode: Mode): Promise<void> {
+export function migrateDatabase(
+  db: Database,
+  mode: Mode,
+  migrationsFolder = MIGRATIONS_FOLDER,
+): Promise<void> {
   return db.transaction(async ({ orm }) => {
     await orm.execute(
       sql`select pg_advisory_xact_lock(hashtext('migrations'))`,
@@ -19,7 +23,7 @@ export function migrateDatabase(db: Database, mode: Mode): Promise<void> {
       async (queries) => {
         for (const query of queries) await orm.execute(sql.raw(query));
       },
-      { migrationsFolder: MIGRATIONS_FOLDER },
+      { migrationsFolder },
     );
     await orm.insert(installation).values({ mode }).onConflictDoNothing();
     const [marked] = await orm.select().from(installation);

@@ -124,11 +124,14 @@ export class TestApi {
 export interface TestApiOptions extends Partial<Settings> {
   /** Insists on PostgreSQL. Otherwise it is used when `TEST_DATABASE_URL` is set, and PGlite in memory when not. */
   postgres?: boolean;
+  /** Fills the new database as an earlier release would have. */
+  beforeMigrating?: (db: Database) => Promise<void>;
 }
 
 /** The real server on a free port and a new database, with the stand-in sign-in unless `mode` says production. */
 export async function startTestApi({
   postgres,
+  beforeMigrating,
   ...chosen
 }: TestApiOptions = {}): Promise<TestApi> {
   const serverUrl = process.env.TEST_DATABASE_URL;
@@ -146,6 +149,7 @@ export async function startTestApi({
   });
   const db = new Database(driver);
   const clock = new MovableClock();
+  await beforeMigrating?.(db);
   await migrateDatabase(db, settings.mode);
   const app = await createApp({ settings, db, clock });
   await app.listen(settings.port, settings.host);
