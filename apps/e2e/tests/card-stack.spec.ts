@@ -125,8 +125,6 @@ test('acceptance check 3: a card with 3 interests shows 3 and never "Be the firs
     await openTab(phone, 'Discover');
     await press(phone, 'Undo last swipe');
     await expect(topCard(phone)).toContainText('3 interested');
-    // Waits for the card to fly back in, or the next finger would miss it.
-    await topCard(phone).hover();
   }
   await openTab(phone, 'Calendar');
   await expect(page.getByText('Nothing planned yet')).toBeVisible();
@@ -272,7 +270,7 @@ test('the keyboard swipes and opens, and undo goes back 20 swipes, offline and a
   const member = await api.make.member();
   const phone = await openPhone({ as: member, path: links.discover });
   const { page } = phone;
-  const hint = page.getByText('Swipe left to pass');
+  const hint = page.getByText('Swipe to pass');
   await expect(hint).toBeVisible();
   await phone.goOffline();
 

@@ -8,7 +8,7 @@ import { Text } from './Text';
 interface Props {
   icon: IconName;
   color?: Ink;
-  numberOfLines?: number;
+  variant?: 'body' | 'small';
   children: string;
 }
 

@@ -9,18 +9,19 @@ import { Text } from './Text';
 interface Props {
   partner: Omit<PartnerSummary, 'id'>;
   center?: boolean;
+  variant?: 'body' | 'small';
   numberOfLines?: number;
 }
 
-export function PartnerName({ partner, center, numberOfLines = 1 }: Props) {
+export function PartnerName({ partner, center, ...text }: Props) {
   return (
     <Inline center={center} style={styles.line}>
       {partner.logoUrl ? (
         <Picture path={partner.logoUrl} style={styles.logo} />
       ) : null}
       <Text
+        {...text}
         color={partner.verified ? 'gold' : 'secondary'}
-        numberOfLines={numberOfLines}
         style={styles.name}
       >
         {partner.name}
@@ -37,5 +38,5 @@ export function PartnerName({ partner, center, numberOfLines = 1 }: Props) {
 const styles = StyleSheet.create({
   line: { gap: 6 },
   logo: { width: 20, height: 20, borderRadius: radii.pill },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, minWidth: 0 },
 });

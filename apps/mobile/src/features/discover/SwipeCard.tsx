@@ -4,6 +4,7 @@ import { useDeferredValue } from 'react';
 import {
   Platform,
   StyleSheet,
+  View,
   type AccessibilityActionEvent,
 } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -38,7 +39,7 @@ interface Props {
 
 export function SwipeCard({ card, table, now }: Props) {
   const { opportunity, depth, leaving } = card;
-  const { dealer, size } = table;
+  const { dealer, fit } = table;
   const { pan, style, x, threshold, dragged } = useCardMotion(card, table);
   const distance = useDistance(opportunity);
   const onTop = depth === 0 && !leaving;
@@ -64,40 +65,54 @@ export function SwipeCard({ card, table, now }: Props) {
   }
 
   return (
-    <GestureDetector gesture={OPENS_ON_CLICK ? pan : Gesture.Race(pan, tap)}>
-      <Animated.View
-        accessible={onTop}
-        role="button"
-        aria-hidden={!onTop}
-        tabIndex={onTop ? 0 : -1}
-        aria-label={spokenSummary(opportunity, now, [
-          distance,
-          formatList(tags.map((tag) => tagStyles[tag].label)),
-          mayBeFull(opportunity) && 'May be full',
-        ])}
-        accessibilityActions={ACTIONS}
-        onAccessibilityAction={onAction}
+    <GestureDetector
+      gesture={OPENS_ON_CLICK ? pan : Gesture.Race(pan, tap)}
+      touchAction={fit.grows ? 'pan-y' : 'none'}
+    >
+      {/* The card's place takes the touch, so a card that is still flying back answers it too. */}
+      <View
+        collapsable={false}
         {...(OPENS_ON_CLICK && { onClick })}
-        style={[styles.card, ownLayer, !onTop && styles.untouchable, style]}
+        style={[
+          fit.grows && onTop ? styles.sizing : styles.place,
+          !onTop && styles.untouchable,
+        ]}
       >
-        {drawn && (
-          <>
-            <CardFace
-              opportunity={opportunity}
-              distance={distance}
-              now={now}
-              size={size}
-            />
-            <Stamp direction="interest" x={x} threshold={threshold} />
-            <Stamp direction="pass" x={x} threshold={threshold} />
-          </>
-        )}
-      </Animated.View>
+        <Animated.View
+          accessible={onTop}
+          role="button"
+          aria-hidden={!onTop}
+          tabIndex={onTop ? 0 : -1}
+          aria-label={spokenSummary(opportunity, now, [
+            distance,
+            formatList(tags.map((tag) => tagStyles[tag].label)),
+            mayBeFull(opportunity) && 'May be full',
+          ])}
+          accessibilityActions={ACTIONS}
+          onAccessibilityAction={onAction}
+          style={[styles.card, ownLayer, style]}
+        >
+          {drawn && (
+            <>
+              <CardFace
+                opportunity={opportunity}
+                distance={distance}
+                now={now}
+                fit={fit}
+              />
+              <Stamp direction="interest" x={x} threshold={threshold} />
+              <Stamp direction="pass" x={x} threshold={threshold} />
+            </>
+          )}
+        </Animated.View>
+      </View>
     </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { position: 'absolute', inset: 0, borderRadius: radii.deckCard },
+  place: { position: 'absolute', inset: 0 },
+  sizing: { flexGrow: 1 },
+  card: { flexGrow: 1, flexShrink: 1, borderRadius: radii.deckCard },
   untouchable: { pointerEvents: 'none' },
 });

@@ -1,64 +1,53 @@
+import type { SwipeDirection } from '@yvo/contract';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { Icon } from '@/components/ui/Icon';
-import { Inline } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { colors, radii, space } from '@/constants/tokens';
+import { sideOf } from './swipePhysics';
 
-const SWAY = {
-  animationName: {
-    '0%': { transform: [{ translateX: 0 }] },
-    '25%': { transform: [{ translateX: 12 }] },
-    '75%': { transform: [{ translateX: -12 }] },
-    '100%': { transform: [{ translateX: 0 }] },
-  },
-  animationDuration: 1600,
-  animationDelay: 500,
-  animationIterationCount: 3,
-  animationTimingFunction: 'ease-in-out',
+const LOOKS = {
+  pass: { words: 'Swipe\nto pass', icon: 'arrow-left', ink: 'red' },
+  interest: { words: 'Swipe\nto save', icon: 'arrow-right', ink: 'amber' },
 } as const;
 
-/** Sits above the buttons until the member's first swipe. */
-export function SwipeHint() {
+const nudge = (direction: SwipeDirection) =>
+  ({
+    animationName: {
+      '0%': { transform: [{ translateX: 0 }] },
+      '50%': { transform: [{ translateX: 8 * sideOf(direction) }] },
+      '100%': { transform: [{ translateX: 0 }] },
+    },
+    animationDuration: 1200,
+    animationDelay: 500,
+    animationIterationCount: 4,
+    animationTimingFunction: 'ease-in-out',
+  }) as const;
+
+/** Fills the room beside a button until the member's first swipe, so it covers nothing and nothing moves when it goes. */
+export function SwipeHint({ direction }: { direction: SwipeDirection }) {
   const still = useReducedMotion();
+  const { words, icon, ink } = LOOKS[direction];
   return (
-    <View style={styles.place}>
-      <Animated.View style={[styles.hint, !still && SWAY]}>
-        <Inline>
-          <Icon name="arrow-left" size={14} color="red" />
-          <Text
-            variant="small"
-            strong
-            center
-            maxFontSizeMultiplier={1.3}
-            style={styles.words}
-          >
-            Swipe left to pass, right to save
-          </Text>
-          <Icon name="arrow-right" size={14} color="amber" />
-        </Inline>
-      </Animated.View>
+    <View style={styles.room}>
+      <View style={styles.hint}>
+        <Animated.View style={!still && nudge(direction)}>
+          <Icon name={icon} size={16} color={ink} />
+        </Animated.View>
+        <Text
+          variant="small"
+          color="secondary"
+          strong
+          center
+          maxFontSizeMultiplier={1.2}
+        >
+          {words}
+        </Text>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  place: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: -space.gutter,
-    alignItems: 'center',
-    pointerEvents: 'none',
-  },
-  hint: {
-    maxWidth: '100%',
-    paddingHorizontal: space.md,
-    paddingVertical: 6,
-    borderRadius: radii.pill,
-    borderWidth: 1,
-    borderColor: colors.lineStrong,
-    backgroundColor: colors.raised,
-  },
-  words: { flexShrink: 1 },
+  room: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
+  hint: { position: 'absolute', left: 0, right: 0, alignItems: 'center' },
 });

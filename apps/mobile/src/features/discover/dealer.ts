@@ -233,6 +233,10 @@ export function createDealer() {
       deal();
     },
 
+    letGo() {
+      heldId = undefined;
+    },
+
     landed(id: string) {
       leaving.delete(id);
       deal();

@@ -43,7 +43,9 @@ export function SeenEverything({ onLookAgain }: { onLookAgain?: () => void }) {
   const wider = WIDER_RADII_KM.find((km) => km > radiusKm);
   const [message, action]: [string, ButtonProps] = wider
     ? [
-        `There's nothing new within ${radiusKm} km. Try looking a bit further.`,
+        onLookAgain
+          ? `That's all within ${radiusKm} km for now. Try looking a bit further.`
+          : `Nothing is planned within ${radiusKm} km yet, so there are no cards. Try looking a bit further.`,
         {
           label: `Widen to ${wider} km`,
           busy: widen.busy,
@@ -56,7 +58,7 @@ export function SeenEverything({ onLookAgain }: { onLookAgain?: () => void }) {
           { label: 'Look again in the list', onPress: onLookAgain },
         ]
       : [
-          `Nothing is planned within ${radiusKm} km yet. A pathway is something you can start today.`,
+          `Nothing is planned within ${radiusKm} km yet, so there are no cards. You can start a pathway today.`,
           {
             label: 'Explore pathways',
             onPress: () => router.push(links.pathways),

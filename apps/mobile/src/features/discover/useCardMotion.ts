@@ -16,6 +16,7 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 import { durations, sizes } from '@/constants/tokens';
 import { haptics } from '@/device/haptics';
+import type { CardFit } from './cardFit';
 import type { Dealer, DealtCard } from './dealer';
 import {
   commitDistance,
@@ -26,6 +27,8 @@ import {
 } from './swipePhysics';
 
 const DRAG_STARTS_AT = 4;
+/** Where the table scrolls, the way that a finger first goes this far decides between a drag and a scroll. */
+const AXIS_CHOSEN_AT = 10;
 const SHRINK_PER_DEPTH = 0.06;
 /** How far the card beneath shows below the top one. */
 export const PEEK = 10;
@@ -37,6 +40,7 @@ const SLOWEST_THROW = 1400;
 export interface Table {
   dealer: Dealer;
   size: Size;
+  fit: CardFit;
   /** From 0 to 1 as the top card is pulled aside. The card beneath rises with it. */
   pull: SharedValue<number>;
 }
@@ -53,8 +57,18 @@ function flyTo(
   });
 }
 
+const startOfDrag = (scrolls: boolean) =>
+  scrolls
+    ? Gesture.Pan()
+        .activeOffsetX([-AXIS_CHOSEN_AT, AXIS_CHOSEN_AT])
+        .failOffsetY([-AXIS_CHOSEN_AT, AXIS_CHOSEN_AT])
+    : Gesture.Pan().minDistance(DRAG_STARTS_AT);
+
 /** One card's drag, flight and rise. All of it runs on the UI thread, and only the outcome reaches the dealer. */
-export function useCardMotion(card: DealtCard, { dealer, size, pull }: Table) {
+export function useCardMotion(
+  card: DealtCard,
+  { dealer, size, fit, pull }: Table,
+) {
   const { leaving, returning } = card;
   // Deeper cards hide exactly behind the second.
   const restDepth = Math.min(card.depth, 1);
@@ -68,7 +82,9 @@ export function useCardMotion(card: DealtCard, { dealer, size, pull }: Table) {
   // Far enough for a tilted card's corner to clear the edge.
   const away = screen + height * 0.3;
 
-  const x = useSharedValue(returning ? sideOf(returning) * away : 0);
+  // Apart from `x`, so that a drag during the way back is judged by the finger alone.
+  const wayBack = useSharedValue(returning ? sideOf(returning) * away : 0);
+  const x = useSharedValue(0);
   const y = useSharedValue(0);
   const grab = useSharedValue({ x: 0, y: 0 });
   const depth = useSharedValue(restDepth);
@@ -90,15 +106,14 @@ export function useCardMotion(card: DealtCard, { dealer, size, pull }: Table) {
     y.set(withTiming(y.get() + (velocityY * seconds) / 2, flight));
   }
 
-  const pan = Gesture.Pan()
+  const pan = startOfDrag(fit.grows)
     .withTestId(`drag ${id}`)
-    .minDistance(DRAG_STARTS_AT)
     .maxPointers(1)
     .onBegin((touch) => {
       scheduleOnRN(hold, id);
       dragged.set(false);
       // Moving the pivot of a card that is tilted would make it jump.
-      if (Math.abs(x.get()) < DRAG_STARTS_AT)
+      if (Math.abs(x.get() + wayBack.get()) < DRAG_STARTS_AT)
         grab.set({ x: touch.x - width / 2, y: touch.y - height / 2 });
     })
     // A thrown card stays touchable until React hears of the throw, and must not be caught meanwhile.
@@ -159,25 +174,30 @@ export function useCardMotion(card: DealtCard, { dealer, size, pull }: Table) {
 
   useLayoutEffect(() => {
     if (leaving && motion.get() === 'thrown') return;
-    if (!leaving && (x.get() === 0 || motion.get() === 'handled')) return;
+    if (!leaving && motion.get() === 'handled') return;
+    const offset = x.get() + wayBack.get();
+    if (!leaving && offset === 0) return;
     motion.set('placed');
     if (leaving) {
       x.set(flyTo(sideOf(leaving) * away, FROM_REST, landed, id));
     } else {
-      x.set(withSpring(0, HOME));
+      x.set(0);
+      wayBack.set(offset);
+      wayBack.set(withSpring(0, HOME));
       y.set(withSpring(0, HOME));
     }
-  }, [leaving, away, id, landed, motion, x, y]);
+  }, [leaving, away, id, landed, motion, wayBack, x, y]);
 
   const style = useAnimatedStyle(() => {
+    const across = x.get() + wayBack.get();
     const pivot = grab.get();
     const sunk = depth.get();
     const shrink = sunk * SHRINK_PER_DEPTH;
     return {
       transform: [
-        { translateX: x.get() + pivot.x },
+        { translateX: across + pivot.x },
         { translateY: y.get() + pivot.y + sunk * PEEK + (shrink * height) / 2 },
-        { rotate: `${tiltAt(x.get(), pivot.y, size)}deg` },
+        { rotate: `${tiltAt(across, pivot.y, size)}deg` },
         { translateX: -pivot.x },
         { translateY: -pivot.y },
         { scale: 1 - shrink },

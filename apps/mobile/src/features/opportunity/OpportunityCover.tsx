@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { ChipAmount } from '@/components/ui/ChipAmount';
 import { Cover } from '@/components/ui/Cover';
 import { Text } from '@/components/ui/Text';
+import { useCramped } from '@/components/ui/useCramped';
 import { leadTagStyle } from '@/constants/tags';
 import { colors, radii, space } from '@/constants/tokens';
 import { mayBeFull } from './standing';
@@ -15,13 +16,14 @@ interface Props {
 
 export function OpportunityCover({ opportunity, ...cover }: Props) {
   const { accent, icon } = leadTagStyle(opportunity.tags);
+  const cramped = useCramped();
   return (
     <Cover id={opportunity.id} accent={accent} icon={icon} {...cover}>
       <View style={styles.badges}>
         <ChipAmount
           amount={opportunity.chipValue}
           signed
-          worded
+          worded={!cramped}
           capsule="dark"
         />
         {mayBeFull(opportunity) && (

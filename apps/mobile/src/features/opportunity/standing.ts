@@ -33,7 +33,7 @@ export type Interest = Pick<
   'interestCount' | 'friendsInterested' | 'mySwipe'
 >;
 
-/** Such as "14 interested" and ", with Maya and Jo". Every count on every screen is worded here. */
+/** Such as "14 interested, " and "with Maya and Jo". Every count on every screen is worded here. */
 export function interestWords({
   interestCount,
   friendsInterested,
@@ -52,6 +52,7 @@ export function interestWords({
     ...(unnamed > 0 ? [`${unnamed} more`] : []),
   ];
   if (names.length === 0) return { count, rest: '' };
-  const joint = names.length === interestCount && unnamed <= 0 ? ':' : ', with';
-  return { count, rest: `${joint} ${formatList(names)}` };
+  return names.length === interestCount && unnamed <= 0
+    ? { count: `${count}: `, rest: formatList(names) }
+    : { count: `${count}, `, rest: `with ${formatList(names)}` };
 }

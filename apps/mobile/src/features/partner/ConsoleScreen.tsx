@@ -11,7 +11,7 @@ export function ConsoleScreen() {
   const partner = useMe()?.partner;
   return (
     <Screen title="Partner console">
-      {partner && <PartnerName partner={partner} center numberOfLines={3} />}
+      {partner && <PartnerName partner={partner} center />}
       {partner?.verified === false && (
         <Notice
           title="Not verified yet"

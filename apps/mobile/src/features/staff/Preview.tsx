@@ -1,6 +1,6 @@
 import type { QueueItemOf, VettedKind } from '@yvo/contract';
 import { MINUTE_MS } from '@yvo/rules';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Group } from '@/components/ui/Group';
 import { PartnerName } from '@/components/ui/PartnerName';
@@ -8,10 +8,11 @@ import { Picture } from '@/components/ui/Picture';
 import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useCramped } from '@/components/ui/useCramped';
 import { radii } from '@/constants/tokens';
-import { useFontScale } from '@/device/textSize';
 import { openDirections } from '@/device/directions';
 import { CardFace } from '@/features/discover/CardFace';
+import { GROWING } from '@/features/discover/cardFit';
 import { useDistance } from '@/features/opportunity/useDistance';
 import { RewardCard } from '@/features/shop/RewardCard';
 import { plural } from '@/lib/format';
@@ -26,8 +27,6 @@ export type ShownOf<Kind extends VettedKind> = Pick<
 > &
   Partial<Pick<QueueItemOf<Kind>, 'stock' | 'interestCount'>>;
 export type Shown = { [Kind in VettedKind]: ShownOf<Kind> }[VettedKind];
-
-const CARD_HEIGHT = 340;
 
 /** A record as members see it, then all of it in words. `picture` is from `usePicture`. */
 export function Preview({
@@ -59,12 +58,13 @@ function MemberView({
   picture: string | null;
 }) {
   const { id, partner } = shown;
+  const cramped = useCramped();
   switch (shown.kind) {
     case 'opportunity':
       return <OpportunityFace {...shown} />;
     case 'reward':
       return (
-        <View style={styles.reward}>
+        <View style={!cramped && styles.reward}>
           <RewardCard
             reward={{
               ...shown.content,
@@ -84,7 +84,6 @@ function MemberView({
       return (
         <PartnerName
           partner={{ ...partner, name: shown.content.name, logoUrl: picture }}
-          numberOfLines={4}
         />
       );
   }
@@ -96,11 +95,8 @@ function OpportunityFace({
   content,
   interestCount,
 }: ShownOf<'opportunity'>) {
-  const { width } = useWindowDimensions();
-  const fontScale = useFontScale();
-  const height = CARD_HEIGHT * fontScale;
   return (
-    <View style={{ height }}>
+    <View style={styles.opportunity}>
       <CardFace
         opportunity={{
           ...content,
@@ -115,7 +111,7 @@ function OpportunityFace({
         }}
         distance={useDistance(content)}
         now={useNow(MINUTE_MS)}
-        size={{ width, height }}
+        fit={GROWING}
       />
     </View>
   );
@@ -168,6 +164,7 @@ function PinCheck({ content }: ShownOf<'opportunity'>) {
 }
 
 const styles = StyleSheet.create({
+  opportunity: { minHeight: 300 },
   reward: { width: 180, alignSelf: 'center' },
   // The card crops the picture, and a moderator has to see all of it.
   picture: { height: 160, borderRadius: radii.tile },

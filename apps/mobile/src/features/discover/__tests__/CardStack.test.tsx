@@ -25,6 +25,12 @@ jest.mock('expo-router', () => ({
   useIsFocused: () => true,
 }));
 
+// The presets' own text size is twice the usual.
+jest.mock('@/device/textSize', () => ({
+  ...jest.requireActual('@/device/textSize'),
+  useFontScale: () => 1,
+}));
+
 const TABLE = { width: 350, height: 500 };
 const NO_FILTER = {};
 const onRender = jest.fn();
@@ -217,6 +223,32 @@ test('undo catches a card in flight, which can then be swiped again', async () =
   await wait(1000);
   expect(mounted()).toBe('DCB');
   expect(queuedSwipes()).toEqual(['interest A', 'unswipe A', 'pass A']);
+});
+
+test.each([
+  ['landed', 1000],
+  ['was still flying out', 100],
+])(
+  'a card on its way back goes where the finger takes it, when it %s',
+  async (_name, pause) => {
+    await drag('A', 120);
+    await wait(pause);
+    await press('Undo last swipe');
+    expect(poseOf(cardOf('A')).x).toBeGreaterThan(120);
+    await drag('A', -120);
+    await wait(1500);
+    expect(queuedSwipes()).toEqual(['interest A', 'unswipe A', 'pass A']);
+    expectOnTop('B');
+  },
+);
+
+test('a table that shrinks under a finger leaves the buttons working', async () => {
+  await (await grab('A')).moveTo(40);
+  fireEvent(screen.getByTestId('card table'), 'layout', {
+    nativeEvent: { layout: { ...TABLE, height: 200 } },
+  });
+  await press('Pass');
+  expect(queuedSwipes()).toEqual(['pass A']);
 });
 
 test('a swipe that cannot be saved comes back and says why', async () => {
