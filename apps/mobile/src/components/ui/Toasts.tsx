@@ -6,9 +6,21 @@ import FlashMessage, {
 } from 'react-native-flash-message';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, durations, radii, shadows, space } from '@/constants/tokens';
+import {
+  colors,
+  durations,
+  radii,
+  shadows,
+  sizes,
+  space,
+} from '@/constants/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useCramped } from './useCramped';
+
+const BELOW_HEADER = sizes.target + space.xl;
+/** News that a tap acts on need not fill the screen. */
+const NEWS_LINES = 3;
 
 /** Where `toast` draws. */
 export function Toasts() {
@@ -26,6 +38,8 @@ export function Toasts() {
 function Toast({ message }: MessageComponentProps) {
   const insets = useSafeAreaInsets();
   const { onPress }: Pick<MessageOptions, 'message' | 'onPress'> = message;
+  const cramped = useCramped();
+  const lines = message.type === 'info' && onPress ? NEWS_LINES : undefined;
   return (
     // The library's own touch handling reaches only a component that passes its props on.
     <Pressable
@@ -34,15 +48,19 @@ function Toast({ message }: MessageComponentProps) {
         hideMessage();
         onPress?.();
       }}
-      style={[styles.toast, { marginTop: insets.top + space.sm }]}
+      style={[styles.toast, { marginTop: insets.top + BELOW_HEADER }]}
     >
       {message.type === 'success' && <Icon name="check-circle" color="green" />}
       {message.type === 'danger' && <Icon name="alert-circle" color="red" />}
-      {message.type === 'info' && <Icon name="bell" color="amber" />}
+      {message.type === 'info' && !cramped && (
+        <Icon name="bell" color="amber" />
+      )}
       <View style={styles.words}>
-        <Text strong>{message.message}</Text>
+        <Text strong numberOfLines={lines}>
+          {message.message}
+        </Text>
         {message.description ? (
-          <Text variant="small" color="secondary">
+          <Text variant="small" color="secondary" numberOfLines={lines}>
             {message.description}
           </Text>
         ) : null}

@@ -1,4 +1,4 @@
-import { links } from '@yvo/contract';
+import { links, type NotificationType } from '@yvo/contract';
 import { useEffect } from 'react';
 import { toast } from '@/components/ui/toast';
 import { push } from '@/device/push';
@@ -19,6 +19,9 @@ import { usePushPermission } from './usePushPermission';
 
 // Scheduling waits for a run of swipes to end.
 const SCHEDULE_DELAY_MS = 800;
+
+/** A check-in's result lists these itself. */
+const TOLD_BY_RESULT = new Set<NotificationType>(['streak', 'milestone']);
 
 // The system may refuse any of these, and the notification centre still has everything.
 const attempt = (task: Promise<void>) => void task.catch(() => undefined);
@@ -52,6 +55,8 @@ function ForMember() {
       onLive('notification', ({ notification }) => {
         // The device's own schedule has already given this one.
         if (notification.type === 'event_reminder') return;
+        if (TOLD_BY_RESULT.has(notification.type) && watchedResults.size > 0)
+          return;
         attempt(push.deliver(notification));
       }),
       push.onReceive((message) => {

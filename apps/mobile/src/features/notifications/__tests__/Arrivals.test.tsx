@@ -1,5 +1,10 @@
 import { afterEach, beforeEach, expect, it, jest } from '@jest/globals';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  renderHook,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import type { AppNotification, Me, Opportunity, SyncItem } from '@yvo/contract';
 import { DAY_MS, HOUR_MS } from '@yvo/rules';
 import { router } from 'expo-router';
@@ -161,6 +166,16 @@ it('does not repeat, as a toast, the refusal that a check-in screen is showing',
   await refusal('shown');
   expect(await screen.findByText('Refused earlier')).toBeTruthy();
   expect(screen.queryByText('Refused shown')).toBeNull();
+});
+
+it("leaves a streak to the check-in's result while that is shown", async () => {
+  const result = renderHook(() => useSyncResult('check-in'));
+  renderUi(<Arrivals />);
+  await arrive({ ...streak, type: 'notice', title: 'A new time' });
+  await arrive(streak);
+  expect(await screen.findByText('A new time')).toBeTruthy();
+  expect(screen.queryByText('4 weeks in a row')).toBeNull();
+  result.unmount();
 });
 
 it('follows the notification that launched the app, once', async () => {
