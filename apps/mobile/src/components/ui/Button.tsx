@@ -95,5 +95,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   small: { minHeight: sizes.target, paddingHorizontal: space.md },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

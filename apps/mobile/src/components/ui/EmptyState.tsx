@@ -5,6 +5,7 @@ import { Button, type ButtonProps } from './Button';
 import { IconTile } from './IconTile';
 import { Stack } from './Stack';
 import { Text } from './Text';
+import { useCramped } from './useCramped';
 
 interface Props {
   icon: IconName;
@@ -15,9 +16,10 @@ interface Props {
 }
 
 export function EmptyState({ icon, accent, title, message, action }: Props) {
+  const cramped = useCramped();
   return (
-    <Stack center style={styles.state}>
-      <IconTile icon={icon} accent={accent} size={72} round />
+    <Stack center style={[styles.state, !cramped && styles.airy]}>
+      {!cramped && <IconTile icon={icon} accent={accent} size={72} round />}
       <Text role="heading" aria-level={2} variant="heading" center>
         {title}
       </Text>
@@ -50,7 +52,12 @@ export function ErrorState({
 }
 
 const styles = StyleSheet.create({
-  state: { flexGrow: 1, justifyContent: 'center', paddingVertical: space.xxl },
+  state: { flexGrow: 1, justifyContent: 'center', paddingVertical: space.sm },
+  airy: { paddingVertical: space.xxl },
   message: { maxWidth: 300 },
-  action: { marginTop: space.sm, paddingHorizontal: space.xl },
+  action: {
+    maxWidth: '100%',
+    marginTop: space.sm,
+    paddingHorizontal: space.xl,
+  },
 });

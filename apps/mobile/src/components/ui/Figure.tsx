@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { textGrowth, type Ink } from '@/constants/tokens';
 import { Stack } from './Stack';
 import { Text } from './Text';
@@ -11,7 +12,7 @@ interface Props {
 /** A big number over its name. Several share a line equally. */
 export function Figure({ value, label, color }: Props) {
   return (
-    <Stack gap="xs" grow center accessible>
+    <Stack gap="xs" grow center accessible style={styles.figure}>
       <Text variant="heading" color={color} center>
         {value}
       </Text>
@@ -26,3 +27,6 @@ export function Figure({ value, label, color }: Props) {
     </Stack>
   );
 }
+
+// Numbers stay level when one's name takes two lines.
+const styles = StyleSheet.create({ figure: { alignSelf: 'flex-start' } });

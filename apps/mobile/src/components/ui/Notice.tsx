@@ -34,7 +34,9 @@ export function Notice({
         { backgroundColor: tint(accent), borderColor: tint(accent, 0.3) },
       ]}
     >
-      <Icon name={icon ?? (alert ? 'alert-circle' : 'info')} color={accent} />
+      {!cramped && (
+        <Icon name={icon ?? (alert ? 'alert-circle' : 'info')} color={accent} />
+      )}
       <View style={[styles.words, !cramped && styles.grow]}>
         {title ? <Text strong>{title}</Text> : null}
         <Text

@@ -97,7 +97,7 @@ export function RowContent({
   const cramped = useCramped();
   return (
     <>
-      {icon ? !cramped && <IconTile icon={icon} accent={accent} /> : left}
+      {!cramped && (icon ? <IconTile icon={icon} accent={accent} /> : left)}
       <View style={[styles.grow, cramped && styles.wide]}>
         <Text color={titleColor} strong>
           {title}
@@ -125,7 +125,7 @@ export const rowStyles = StyleSheet.create({
 const styles = StyleSheet.create({
   grow: { flex: 1 },
   stacked: { flexWrap: 'wrap', rowGap: space.xs },
-  wide: { minWidth: '70%' },
+  wide: { minWidth: '80%' },
   aboveActions: { paddingBottom: space.md },
   value: { maxWidth: '45%', textAlign: 'right' },
 });

@@ -3,24 +3,28 @@ import { sizes, space } from '@/constants/tokens';
 import { Icon } from './Icon';
 import { Input, type InputProps } from './Input';
 import { Touchable } from './Touchable';
+import { useCramped } from './useCramped';
 
 interface Props extends InputProps {
   /** Also the placeholder, unless there is one. */
   label: string;
+  /** The placeholder when large text leaves room for a word or two. */
+  brief?: string;
   value: string;
   onChangeText: (text: string) => void;
 }
 
-export function SearchField(props: Props) {
+export function SearchField({ brief = 'Search', ...props }: Props) {
+  const cramped = useCramped();
   return (
     <View>
       <Input
-        placeholder={props.label}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
         {...props}
-        style={styles.input}
+        placeholder={cramped ? brief : (props.placeholder ?? props.label)}
+        style={[styles.input, props.value === '' && styles.empty]}
       />
       <View style={[styles.side, styles.lens]}>
         <Icon name="search" color="muted" />
@@ -40,6 +44,7 @@ export function SearchField(props: Props) {
 
 const styles = StyleSheet.create({
   input: { paddingHorizontal: sizes.target },
+  empty: { paddingRight: space.sm },
   side: {
     position: 'absolute',
     top: 0,

@@ -9,9 +9,9 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, durations, radii, space, tint } from '@/constants/tokens';
 import { moveFocusInto } from '@/device/modal';
+import { Headline } from './Headline';
 import { KeyboardSafe } from './KeyboardSafe';
 import { OverlayLeaving } from './Overlay';
-import { Text } from './Text';
 
 export interface SheetPanelProps {
   /** The heading, and the sheet's name for a screen reader. */
@@ -91,11 +91,7 @@ export function SheetPanel({
               { paddingBottom: insets.bottom + space.gutter },
             ]}
           >
-            {!hideTitle && (
-              <Text role="heading" aria-level={2} variant="heading">
-                {title}
-              </Text>
-            )}
+            {!hideTitle && <Headline>{title}</Headline>}
             {children}
           </BottomSheetScrollView>
         </BottomSheet>

@@ -5,7 +5,9 @@ import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
 import { Overlay, OverlayLeaving } from '@/components/ui/Overlay';
 import { Spinner } from '@/components/ui/Spinner';
+import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useCramped } from '@/components/ui/useCramped';
 import { haptics } from '@/device/haptics';
 import type { Fix } from '@/device/location';
 import { useNow } from '@/stores/clock';
@@ -126,6 +128,19 @@ function TroubleView({ attempt, onRetry, onClaim, onClose }: Props<Trouble>) {
     previewCheckIn(opportunity, viewer, null, time) === null;
   const settings =
     lost && isAccessProblem(attempt.problem) && settingsButton(attempt.problem);
+  const cramped = useCramped();
+  const claim = canClaim && (
+    <Stack gap="sm">
+      <Text variant="small" color="muted" center>
+        Really here? Staff can confirm it for you.
+      </Text>
+      <Button
+        label="I was there"
+        variant="secondary"
+        onPress={() => onClaim(opportunity)}
+      />
+    </Stack>
+  );
   const accent = !lost && attempt.code === 'duplicate' ? 'green' : 'red';
   return (
     <ResultFrame
@@ -143,18 +158,7 @@ function TroubleView({ attempt, onRetry, onClaim, onClose }: Props<Trouble>) {
       onClose={onClose}
       footer={
         <>
-          {canClaim && (
-            <Text variant="small" color="muted" center>
-              Really here? Staff can confirm it for you.
-            </Text>
-          )}
-          {canClaim && (
-            <Button
-              label="I was there"
-              variant="secondary"
-              onPress={() => onClaim(opportunity)}
-            />
-          )}
+          {!cramped && claim}
           {settings ? (
             <Button
               {...settings}
@@ -170,7 +174,9 @@ function TroubleView({ attempt, onRetry, onClaim, onClose }: Props<Trouble>) {
           )}
         </>
       }
-    />
+    >
+      {cramped && claim}
+    </ResultFrame>
   );
 }
 

@@ -104,7 +104,7 @@ function Controls({
             : 'This has ended.'}
         </Hint>
       )}
-      <Inline>
+      <Inline wrap>
         {canClaim && (
           <Button
             label="I was there"
@@ -159,4 +159,4 @@ function Hint({ children }: { children: string }) {
   );
 }
 
-const styles = StyleSheet.create({ grow: { flex: 1 } });
+const styles = StyleSheet.create({ grow: { flexGrow: 1, minWidth: '47%' } });

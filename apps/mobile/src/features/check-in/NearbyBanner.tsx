@@ -6,6 +6,7 @@ import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useCramped } from '@/components/ui/useCramped';
 import { colors, radii, sizes, space, tint } from '@/constants/tokens';
 import { formatClock, plural } from '@/lib/format';
 import { useCheckInFlow } from './useCheckInFlow';
@@ -74,22 +75,31 @@ interface BannerProps {
 
 /** The whole banner is the button. */
 function Banner({ title, detail, action, onPress }: BannerProps) {
+  const cramped = useCramped();
   return (
     <View aria-live="polite" style={styles.slot}>
       <Touchable
         label={`${title}. ${detail}. ${action}`}
         onPress={onPress}
-        style={styles.banner}
+        style={[styles.banner, !cramped && styles.sideBySide]}
       >
-        <Icon name="map-pin" color="amber" />
-        <View style={styles.words}>
-          <Text strong numberOfLines={2}>
+        {cramped ? (
+          <Text variant="small" strong center numberOfLines={2}>
             {title}
           </Text>
-          <Text variant="small" color="secondary">
-            {detail}
-          </Text>
-        </View>
+        ) : (
+          <>
+            <Icon name="map-pin" color="amber" />
+            <View style={styles.words}>
+              <Text strong numberOfLines={2}>
+                {title}
+              </Text>
+              <Text variant="small" color="secondary">
+                {detail}
+              </Text>
+            </View>
+          </>
+        )}
         <View style={styles.action}>
           <Text color="onAccent" strong center>
             {action}
@@ -103,20 +113,22 @@ function Banner({ title, detail, action, onPress }: BannerProps) {
 const styles = StyleSheet.create({
   slot: { paddingHorizontal: space.gutter, paddingBottom: space.sm },
   banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
+    gap: space.xs,
     padding: space.sm,
-    paddingLeft: 14,
     borderRadius: radii.control,
     borderWidth: 1,
     borderColor: tint('amber', 0.3),
     backgroundColor: tint('amber'),
   },
+  sideBySide: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingLeft: 14,
+  },
   words: { flex: 1 },
   action: {
     minHeight: sizes.target,
-    maxWidth: '45%',
     justifyContent: 'center',
     paddingHorizontal: 14,
     borderRadius: radii.tile,

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Desk } from '@/api/counter';
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
+import { FieldMessage } from '@/components/ui/FieldFrame';
 import { Screen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
 import { toast } from '@/components/ui/toast';
@@ -38,12 +38,15 @@ export function CodeDesk({ desk, title, children }: Props) {
     <Screen
       title={title}
       footer={
-        <Button
-          label="Look up"
-          icon="search"
-          busy={busy}
-          onPress={form.submit}
-        />
+        <>
+          <FieldMessage error={form.failure} />
+          <Button
+            label="Look up"
+            icon="search"
+            busy={busy}
+            onPress={form.submit}
+          />
+        </>
       }
     >
       {children({ onScan: scan.run, paused: busy || found !== undefined })}
@@ -58,7 +61,6 @@ export function CodeDesk({ desk, title, children }: Props) {
         onSubmitEditing={form.submit}
         style={styles.code}
       />
-      {form.failure ? <Notice accent="red" message={form.failure} /> : null}
       {found && (
         <CodeSheet key={found.id} desk={desk} found={found} onClose={next} />
       )}

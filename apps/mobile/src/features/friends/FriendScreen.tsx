@@ -132,7 +132,9 @@ function Introduction({ friend }: { friend: Person }) {
         >
           {friend.displayName}
         </Text>
-        <Text color="muted">@{friend.handle}</Text>
+        <Text color="muted" center style={styles.handle}>
+          @{friend.handle}
+        </Text>
       </Stack>
       {inCommon.length > 0 && (
         <Group label="You're both interested">
@@ -154,5 +156,6 @@ function Introduction({ friend }: { friend: Person }) {
 
 const styles = StyleSheet.create({
   introduction: { paddingTop: space.sm },
+  handle: { maxWidth: '100%' },
   name: { marginTop: space.sm },
 });

@@ -46,6 +46,7 @@ export function HandleSearch({ typed, onType, onOptions }: Props) {
       <SearchField
         label="Friend's handle"
         placeholder="Type a friend's @handle"
+        brief="Their @handle"
         value={typed}
         onChangeText={(text) => {
           setSubmitted(false);

@@ -17,7 +17,7 @@ export function MyCodeSheet({
   const code = friendCode(handle);
   return (
     <Sheet open={open} title="Your friend code" onClose={onClose}>
-      <Stack center>
+      <Stack>
         <QrCode value={code} label={`QR code of ${code}`} />
         <Text variant="subheading" selectable center>
           {code}

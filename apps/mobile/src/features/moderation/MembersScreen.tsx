@@ -40,6 +40,7 @@ export function MembersScreen() {
           <>
             <SearchField
               label="Find by handle"
+              brief="Their @handle"
               value={typed}
               onChangeText={setTyped}
             />

@@ -1,5 +1,6 @@
 import type { AppNotification, NotificationType } from '@yvo/contract';
 import { StyleSheet, View } from 'react-native';
+import { useCramped } from '@/components/ui/useCramped';
 import type { IconName } from '@/constants/icons';
 import { IconTile } from '@/components/ui/IconTile';
 import { Stack } from '@/components/ui/Stack';
@@ -37,6 +38,7 @@ export function NotificationRow({
   onRead,
 }: Props) {
   const ago = formatAgo(createdAt, now);
+  const cramped = useCramped();
   return (
     <SwipeToRead enabled={unread} onRead={onRead}>
       {(unlessSwiped) => (
@@ -47,7 +49,7 @@ export function NotificationRow({
           onAccessibilityAction={onRead}
           style={styles.row}
         >
-          <IconTile {...(LOOKS[type] ?? LOOKS.notice)} />
+          {!cramped && <IconTile {...(LOOKS[type] ?? LOOKS.notice)} />}
           <Stack gap="xs" grow>
             <Text strong color={unread ? 'text' : 'secondary'}>
               {title}

@@ -1,7 +1,7 @@
 import { links, type Opportunity } from '@yvo/contract';
 import { MINUTE_MS } from '@yvo/rules';
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { ChipAmount } from '@/components/ui/ChipAmount';
 import { IconButton } from '@/components/ui/IconButton';
@@ -10,6 +10,7 @@ import { Pill } from '@/components/ui/Pill';
 import { Inline, Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useCramped } from '@/components/ui/useCramped';
 import { leadTagStyle } from '@/constants/tags';
 import { sizes, space, type Accent } from '@/constants/tokens';
 import { useCheckedInIds } from '@/features/check-in/usePendingCheckIns';
@@ -48,6 +49,8 @@ export function OpportunityCard({ opportunity, onRemoved }: Props) {
   const distance = !isRemoved(opportunity) && away;
   const phase = phaseOf(opportunity, now);
   const status = statusOf(opportunity, phase, useCheckedInIds().has(id));
+  const cramped = useCramped();
+  const wide = useWindowDimensions().width >= ROOM_FOR_A_TILE;
   const interested = mySwipe === 'interest';
   const open = takesInterest(phase);
   const hasHeart = !opportunity.checkedIn && (open || interested);
@@ -65,23 +68,28 @@ export function OpportunityCard({ opportunity, onRemoved }: Props) {
         onPress={() => router.push(links.opportunity(id))}
         style={styles.body}
       >
-        <Inline gap="md" style={[styles.top, hasHeart && styles.besideHeart]}>
-          <IconTile icon={icon} accent={accent} size={sizes.target} />
-          <Stack gap="xs" grow>
-            <Text variant="subheading" numberOfLines={3}>
+        {/* Large text needs the card's whole width, so it goes below the tile and the heart. */}
+        <Stack
+          style={!cramped && [styles.beside, hasHeart && styles.besideHeart]}
+        >
+          {(cramped || wide) && (
+            <IconTile icon={icon} accent={accent} size={sizes.target} />
+          )}
+          <Stack gap="xs" grow={!cramped}>
+            <Text variant="subheading" numberOfLines={cramped ? undefined : 3}>
               {title}
             </Text>
             <Text variant="small" color="secondary">
               {formatVenueTime(opportunity, now)}
             </Text>
-            <Text variant="small" color="muted" numberOfLines={2}>
+            <Text variant="small" color="muted">
               {distance ? `${partner.name} · ${distance}` : partner.name}
             </Text>
           </Stack>
-        </Inline>
+        </Stack>
         <Inline wrap between>
           {open && <InterestLine opportunity={opportunity} small />}
-          <Inline between style={!open && styles.wide}>
+          <Inline wrap between style={!open && styles.wide}>
             {status && <Pill {...status} />}
             <ChipAmount amount={opportunity.chipValue} signed />
           </Inline>
@@ -102,10 +110,12 @@ export function OpportunityCard({ opportunity, onRemoved }: Props) {
 }
 
 const PADDING = 14;
+/** On a narrower screen, a tile and a heart would leave the title a word a line. */
+const ROOM_FOR_A_TILE = 360;
 
 const styles = StyleSheet.create({
   body: { padding: PADDING, gap: space.md },
-  top: { alignItems: 'flex-start' },
+  beside: { flexDirection: 'row', alignItems: 'flex-start' },
   besideHeart: { paddingRight: sizes.target + space.xs },
   wide: { flex: 1 },
   heart: { position: 'absolute', top: PADDING, right: PADDING },

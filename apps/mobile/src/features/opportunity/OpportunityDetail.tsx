@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Group } from '@/components/ui/Group';
 import { GroupLabel } from '@/components/ui/GroupLabel';
+import { Headline } from '@/components/ui/Headline';
 import { IconText } from '@/components/ui/IconText';
 import { KeyValue } from '@/components/ui/KeyValue';
 import { Notice } from '@/components/ui/Notice';
@@ -17,6 +18,7 @@ import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Inline, Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useCramped } from '@/components/ui/useCramped';
 import { radii } from '@/constants/tokens';
 import { CheckInButton } from '@/features/check-in/CheckInButton';
 import { ReportForm } from '@/features/report/ReportForm';
@@ -42,14 +44,17 @@ export function OpportunityDetail({ opportunity }: Props) {
   const phase = phaseOf(opportunity, now);
   const interested = opportunity.mySwipe === 'interest';
   const time = formatVenueTime(opportunity, now);
+  // Pinned, its notices and buttons would fill a small screen at large text.
+  const cramped = useCramped();
+  const checkIn = phase !== 'cancelled' && (
+    <CheckInButton opportunity={opportunity} />
+  );
 
   return (
     <Screen
       title="Opportunity"
       onRefresh={() => refresh('opportunities')}
-      footer={
-        phase !== 'cancelled' && <CheckInButton opportunity={opportunity} />
-      }
+      footer={!cramped && checkIn}
     >
       {phase === 'cancelled' && (
         <Notice
@@ -69,14 +74,15 @@ export function OpportunityDetail({ opportunity }: Props) {
             <TagPill key={tag} tag={tag} />
           ))}
         </Inline>
-        <Text role="heading" aria-level={2} variant="title">
-          {title}
-        </Text>
-        <PartnerName partner={partner} numberOfLines={3} />
+        <Headline variant="title">{title}</Headline>
+        <PartnerName partner={partner} />
         <IconText icon="clock" color={phase === 'onNow' ? 'green' : undefined}>
           {phase === 'onNow' ? `On now · ${time}` : time}
         </IconText>
       </Stack>
+
+      {cramped && checkIn}
+
       {takesInterest(phase) && (
         <Stack>
           <InterestLine opportunity={opportunity} />

@@ -5,10 +5,10 @@ import { discardChange } from '@/api/partner';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { GroupLabel } from '@/components/ui/GroupLabel';
+import { Headline } from '@/components/ui/Headline';
 import { Notice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';
 import { Inline, Stack } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
 import { DifferenceList } from '@/features/staff/FactLists';
 import { differences, pictureOf } from '@/features/staff/facts';
 import { Preview, type ShownOf } from '@/features/staff/Preview';
@@ -40,9 +40,7 @@ export function OwnRecord({ shown, standing, reload, children }: Props) {
         <Inline>
           <Pill {...STATUS_LOOKS[standing.status]} />
         </Inline>
-        <Text role="heading" aria-level={2} variant="heading">
-          {titleOf(shown.content)}
-        </Text>
+        <Headline>{titleOf(shown.content)}</Headline>
       </Stack>
       {remark && <Notice {...remark} />}
       {standing.change && (

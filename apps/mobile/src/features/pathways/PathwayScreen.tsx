@@ -3,6 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Group } from '@/components/ui/Group';
+import { Headline } from '@/components/ui/Headline';
 import { PartnerName } from '@/components/ui/PartnerName';
 import { Pill } from '@/components/ui/Pill';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -28,9 +29,7 @@ export function PathwayScreen() {
       {pathway ? (
         <>
           <Stack gap="sm">
-            <Text role="heading" aria-level={2} variant="title">
-              {pathway.title}
-            </Text>
+            <Headline variant="title">{pathway.title}</Headline>
             <PartnerName partner={pathway.partner} />
             <Text color="secondary">{pathway.description}</Text>
             <ProgressBar

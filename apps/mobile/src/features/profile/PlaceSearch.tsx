@@ -44,6 +44,7 @@ export function PlaceSearch({ error, onChoose }: Props) {
     <Stack>
       <SearchField
         label="Town or city"
+        brief="Town or city"
         value={typed}
         maxLength={80}
         onChangeText={setTyped}

@@ -1,19 +1,35 @@
 import type { Progress } from '@yvo/contract';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Line, Rect, Text as SvgText } from 'react-native-svg';
 import { Inline } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { accents, colors, fonts, typeScale } from '@/constants/tokens';
+import {
+  accents,
+  colors,
+  fonts,
+  sizes,
+  textGrowth,
+  typeScale,
+} from '@/constants/tokens';
+import { useFontScale } from '@/device/textSize';
 import { formatDate, plural } from '@/lib/format';
 
 type Week = Progress['weeks'][number];
 
 const LABEL_ROOM = 16;
+/** Room for three digits over a bar. */
+const NARROWEST_WEEK = 20;
+/** The screen's gutters and the card's padding. */
+const MARGINS = 74;
 
 export const weekName = ({ weekStart }: Week) =>
   formatDate(weekStart, 'UTC').replace(/ \d+$/, '');
 
-export function WeeklyChart({ weeks }: { weeks: Week[] }) {
+/** Larger text shows fewer weeks, so that each number keeps its room. */
+export function WeeklyChart({ weeks: all }: { weeks: Week[] }) {
+  const scale = Math.min(useFontScale(), textGrowth.most);
+  const width = Math.min(useWindowDimensions().width, sizes.column) - MARGINS;
+  const weeks = all.slice(-Math.floor(width / (NARROWEST_WEEK * scale)));
   const total = (key: 'chips' | 'checkIns') =>
     weeks.reduce((sum, week) => sum + week[key], 0);
   const [first] = weeks;
@@ -27,13 +43,15 @@ export function WeeklyChart({ weeks }: { weeks: Week[] }) {
         label="Chips earned"
         values={weeks.map(({ chips }) => chips)}
         accent="amber"
-        height={110}
+        tallest={94}
+        scale={scale}
       />
       <Bars
         label="Check-ins"
         values={weeks.map(({ checkIns }) => checkIns)}
         accent="green"
-        height={56}
+        tallest={40}
+        scale={scale}
       />
       <Inline between>
         <Text variant="small" color="muted">
@@ -51,10 +69,13 @@ interface BarsProps {
   label: string;
   values: number[];
   accent: 'amber' | 'green';
-  height: number;
+  /** Of the tallest bar. */
+  tallest: number;
+  scale: number;
 }
 
-function Bars({ label, values, accent, height }: BarsProps) {
+function Bars({ label, values, accent, tallest, scale }: BarsProps) {
+  const height = tallest + LABEL_ROOM * scale;
   const most = Math.max(1, ...values);
   const across = (slots: number) => `${(100 * slots) / values.length}%`;
   return (
@@ -71,7 +92,7 @@ function Bars({ label, values, accent, height }: BarsProps) {
           stroke={colors.lineStrong}
         />
         {values.flatMap((value, slot) => {
-          const top = height - (value / most) * (height - LABEL_ROOM);
+          const top = height - (value / most) * tallest;
           return value === 0
             ? []
             : [
@@ -90,7 +111,7 @@ function Bars({ label, values, accent, height }: BarsProps) {
                   y={top - 4}
                   textAnchor="middle"
                   fontFamily={fonts.regular}
-                  fontSize={typeScale.tiny.fontSize}
+                  fontSize={typeScale.tiny.fontSize * scale}
                   fill={colors.secondary}
                 >
                   {value}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import { getRedemption } from '@/api/shop';
 import { ErrorState } from '@/components/ui/EmptyState';
+import { Headline } from '@/components/ui/Headline';
 import { IconTile } from '@/components/ui/IconTile';
 import { Pill } from '@/components/ui/Pill';
 import { QrCode } from '@/components/ui/QrCode';
@@ -58,9 +59,9 @@ function Ticket({ redemption }: { redemption: Redemption }) {
     <>
       <Stack gap="sm" center aria-live="polite">
         <Pill label={label} accent={accent} />
-        <Text role="heading" aria-level={2} variant="title" center>
+        <Headline variant="title" center>
           {rewardTitle}
-        </Text>
+        </Headline>
         <Text color="gold" center>
           {partnerName}
         </Text>

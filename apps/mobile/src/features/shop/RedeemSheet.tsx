@@ -4,12 +4,14 @@ import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
+import { Headline } from '@/components/ui/Headline';
 import { KeyValue } from '@/components/ui/KeyValue';
 import { Notice } from '@/components/ui/Notice';
 import { PartnerName } from '@/components/ui/PartnerName';
 import { Sheet } from '@/components/ui/Sheet';
 import { Inline, Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useCramped } from '@/components/ui/useCramped';
 import { useSetGoal } from '@/features/chips/goal';
 import { formatNumber, formatSigned, plural } from '@/lib/format';
 import { useOnline } from '@/stores/connection';
@@ -42,6 +44,7 @@ export function RedeemSheet({
   onClose,
 }: Props) {
   const online = useOnline();
+  const cramped = useCramped();
   const unsettled = useUnsettledPurchase();
   const checkout = useCheckout(onBought);
   const goal = useSetGoal();
@@ -71,11 +74,15 @@ export function RedeemSheet({
       onClose={onClose}
     >
       <Inline gap="md">
-        <RewardTile title={reward.title} imageUrl={reward.imageUrl} size={64} />
+        {!cramped && (
+          <RewardTile
+            title={reward.title}
+            imageUrl={reward.imageUrl}
+            size={64}
+          />
+        )}
         <Stack gap="xs" grow>
-          <Text role="heading" aria-level={2} variant="heading">
-            {reward.title}
-          </Text>
+          <Headline>{reward.title}</Headline>
           <PartnerName partner={reward.partner} />
         </Stack>
       </Inline>
