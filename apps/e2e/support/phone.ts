@@ -128,6 +128,7 @@ export class Phone {
   async expectAccessible(): Promise<void> {
     const violations = async () => {
       const results = await new AxeBuilder({ page: this.page })
+        .options({ resultTypes: ['violations'] })
         .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
         .setLegacyMode()
         .analyze();

@@ -1,0 +1,80 @@
+import { links } from '@yvo/contract';
+import { DAY_MS, HOUR_MS } from '@yvo/rules';
+import { socialSteps } from '../../../api/src/testing/social-steps';
+import { expectOnTop, openTab, swipeCard, topCard } from '../../support/cards';
+import { LONG, longMember, longOpportunity } from '../../support/long-words';
+import { fill } from '../../support/staff';
+import { expect } from '../../support/test';
+import { atEachSize, test } from '../../support/tour';
+
+atEachSize(() => {
+  test('Discover and the calendar hold', async ({ api, start }) => {
+    const member = await api.make.member();
+    const popular = await longOpportunity(api, { capacity: 2 });
+    await longOpportunity(api, { startsInMs: -2 * DAY_MS });
+    for (const number of [1, 2, 3]) {
+      const friend = await longMember(api, number);
+      await api.make.friends(member, friend);
+      await socialSteps(api).interest(friend, popular);
+    }
+    const tour = await start({ as: member, path: links.discover });
+    const { page, phone } = tour;
+    await tour.check('discover with a long card', '3 interested');
+
+    await tour.checkSheet('Filters', 'Filters');
+    await tour.tap('Filters');
+    await page.getByRole('checkbox', { name: 'Animals' }).click();
+    await tour.tap('Done');
+    await tour.check('discover filtered out', 'Nothing matches your filters');
+    await tour.tap('Clear filters', 'Interested');
+    await tour.check('discover all seen', "That's all within");
+
+    await tour.tap('Search in a list');
+    await tour.check('discover list', 'Ended. Were you there?');
+    await fill(page, { 'Search opportunities': 'zebra' });
+    await tour.check('discover nothing found', 'Nothing found');
+
+    await openTab(phone, 'Calendar');
+    await tour.check('calendar with a long entry', 'with you');
+    await openTab(phone, 'Month');
+    await tour.check('calendar month', /^Nothing on/);
+    await openTab(phone, 'Feed');
+    await tour.check('feed with long names', 'are interested');
+
+    await page.goto(links.opportunity(popular.id));
+    await tour.check('opportunity with long words', LONG.address);
+    await tour.checkSheet('Report this opportunity', 'Report this opportunity');
+  });
+});
+
+test('at 200% text a card cuts no words, scrolls and still swipes', async ({
+  api,
+  start,
+}) => {
+  await longOpportunity(api, { startsInMs: HOUR_MS });
+  await longOpportunity(api, { title: `Next: ${LONG.title.slice(6)}` });
+  const { page, phone } = await start({
+    as: await api.make.member(),
+    path: links.discover,
+  });
+  await expectOnTop(phone, LONG.partner);
+  const cut = await topCard(phone)
+    .locator('[dir=auto]')
+    .evaluateAll((texts) =>
+      texts
+        .filter((text) => getComputedStyle(text).overflow !== 'visible')
+        .map((text) => text.textContent),
+    );
+  expect(cut).toEqual([]);
+
+  const lastLine = topCard(phone).getByText('Be the first');
+  await expect(lastLine).not.toBeInViewport();
+  await expect(async () => {
+    await phone.drag(page.getByTestId('card table'), { dy: -150 });
+    await expect(lastLine).toBeInViewport({ ratio: 0.99, timeout: 100 });
+  }).toPass();
+
+  await swipeCard(phone, 'right');
+  await expectOnTop(phone, 'Next:');
+  await expect(topCard(phone).getByText('+100')).toBeInViewport();
+});
