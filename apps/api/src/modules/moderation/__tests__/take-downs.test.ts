@@ -28,14 +28,16 @@ const VENUE = { ...WORDS, ...PIN, address: `${MARK} street` };
 const SECRETS = [MARK, String(PIN.lat), String(PIN.lng), 'Private reason'];
 
 let api, steps, member, friend;
-beforeEach(async () => {
+beforeAll(async () => {
   api = await startTestApi();
+});
+beforeEach(async () => {
   steps = await StaffSteps.start(api);
   member = await api.make.member({ chips: 100, interestTags: ['outdoors'] });
   friend = await api.make.member({ chips: 30 });
   await api.make.friends(member, friend);
-}, 60_000);
-afterEach(() => api.stop());
+});
+afterAll(() => api.stop());
 
 const takeDown = (kind, { id }) => steps.takeDown(kind, id, 'Private reason.');
 const noticesOf = (account) => api.pull(account, 'notifications');
@@ -63,6 +65,28 @@ async function aMinuteOn() {
 }
 
 describe('an opportunity', () => {
+  // First, since the migration expects no take-downs of the new kind.
+  test('that was taken down before the upgrade is blanked by it', async () => {
+    const venue = await api.make.opportunity({
+      ...VENUE,
+      partnerId: steps.staff.partnerId,
+      startsInMs: 0,
+    });
+    await api.sync(member, checkInItem(api, venue));
+    await api.db.orm.execute(
+      sql`update opportunities set status = 'cancelled', reject_reason = 'Private reason.' where id = ${venue.id}`,
+    );
+    const migration = await readFile(
+      `${__dirname}/../../../../migrations/0006_take_downs_and_restocks.sql`,
+      'utf8',
+    );
+    for (const step of migration.split('--> statement-breakpoint').slice(-2))
+      await api.db.orm.execute(sql.raw(step));
+    await aMinuteOn();
+    expect(await showingIt(member, venue)).toEqual([]);
+    expect(await steps.read('opportunity', venue.id)).toMatchObject(VENUE);
+  }, 60_000);
+
   test('leaves none of its words or its place with members, whose history still adds up', async () => {
     const venue = await steps.publish('opportunity', {
       ...steps.opportunityInput(3 * HOUR_MS),
@@ -118,27 +142,6 @@ describe('an opportunity', () => {
     await steps.act('opportunity', venue.id, 'cancel').expect(200);
     await takeDown('opportunity', venue).expect(200);
     expect(await showingIt(member, venue)).toEqual([]);
-  }, 60_000);
-
-  test('that was taken down before the upgrade is blanked by it', async () => {
-    const venue = await api.make.opportunity({
-      ...VENUE,
-      partnerId: steps.staff.partnerId,
-      startsInMs: 0,
-    });
-    await api.sync(member, checkInItem(api, venue));
-    await api.db.orm.execute(
-      sql`update opportunities set status = 'cancelled', reject_reason = 'Private reason.' where id = ${venue.id}`,
-    );
-    const migration = await readFile(
-      `${__dirname}/../../../../migrations/0006_take_downs_and_restocks.sql`,
-      'utf8',
-    );
-    for (const step of migration.split('--> statement-breakpoint').slice(-2))
-      await api.db.orm.execute(sql.raw(step));
-    await aMinuteOn();
-    expect(await showingIt(member, venue)).toEqual([]);
-    expect(await steps.read('opportunity', venue.id)).toMatchObject(VENUE);
   }, 60_000);
 });
 
