@@ -25,6 +25,12 @@ afterEach(async () => {
   await stores.eraseOutbox('me');
 });
 
+/** Also waits for the nearby banner, which reads the location permission once it is mounted. */
+async function showFeed() {
+  renderUi(<FeedScreen />);
+  await act(() => jest.advanceTimersByTimeAsync(0));
+}
+
 const button = (name: string | RegExp) => screen.getByRole('button', { name });
 const scrollTo = (y: number) =>
   fireEvent.scroll(screen.getByText('Clean-up'), {
@@ -35,14 +41,14 @@ const scrollTo = (y: number) =>
     },
   });
 
-it('folds friends who are interested in the same thing, and opens it', () => {
+it('folds friends who are interested in the same thing, and opens it', async () => {
   hold('feed', [
     interest('Maya', 'Clean-up', 1),
     interest('Sam', 'Mural', 2),
     interest('Jo', 'Clean-up', 3),
     ...['Ada', 'Bo', 'Cy', 'Di'].map((name) => interest(name, 'Choir', 4)),
   ]);
-  renderUi(<FeedScreen />);
+  await showFeed();
   expect(screen.getAllByText(/interested$/)).toEqual(
     [
       'Maya and Jo are interested',
@@ -56,7 +62,7 @@ it('folds friends who are interested in the same thing, and opens it', () => {
 
 it('saves "Me too" with no connection, and takes it back', async () => {
   hold('feed', [interest('Maya', 'Clean-up', 1)]);
-  renderUi(<FeedScreen />);
+  await showFeed();
   fireEvent.press(button('Me too: Clean-up'));
   fireEvent.press(await screen.findByRole('button', { name: /^Added/ }));
   await screen.findByRole('button', { name: 'Me too: Clean-up' });
@@ -66,13 +72,13 @@ it('saves "Me too" with no connection, and takes it back', async () => {
   ]);
 });
 
-it('offers "Me too" only while there is still time', () => {
+it('offers "Me too" only while there is still time', async () => {
   hold('feed', [
     interest('Maya', 'Mural', 1, { status: 'cancelled' }),
     interest('Jo', 'Run', 2, { startsInMs: -DAY_MS }),
     interest('Sam', 'Choir', 3, { startsInMs: -MINUTE_MS }),
   ]);
-  renderUi(<FeedScreen />);
+  await showFeed();
   expect(button('Mural, Cancelled')).toBeOnTheScreen();
   expect(button(/^Run, Ended/)).toBeOnTheScreen();
   expect(screen.getByText('Jo was interested')).toBeOnTheScreen();
@@ -81,13 +87,13 @@ it('offers "Me too" only while there is still time', () => {
   ]);
 });
 
-it('holds news back while scrolled down, but never a removal', () => {
+it('holds news back while scrolled down, but never a removal', async () => {
   const [kept, removed] = [
     interest('Maya', 'Clean-up', 0.2),
     interest('Jo', 'Run', 0.3),
   ];
   hold('feed', [kept, removed]);
-  renderUi(<FeedScreen />);
+  await showFeed();
   scrollTo(40);
   act(() => hold('feed', [interest('Sam', 'Choir', 0), kept]));
   expect(button(/^1 new/)).toBeOnTheScreen();
@@ -105,10 +111,10 @@ it.each([
     'See 1 request',
   ],
   ['Nothing new', [friendship('Jo')], 'Find something to do'],
-])('says "%s", with a next step', (title, friendships, step) => {
+])('says "%s", with a next step', async (title, friendships, step) => {
   hold('feed', []);
   hold('friendships', friendships);
-  renderUi(<FeedScreen />);
+  await showFeed();
   expect(screen.getByText(title)).toBeOnTheScreen();
   expect(button(step)).toBeOnTheScreen();
 });
@@ -118,10 +124,10 @@ it.each([
   [{ role: 'partner' as const }, 'Staff have no feed'],
 ])(
   'explains why %j has no feed, whatever the device still holds',
-  (account, title) => {
+  async (account, title) => {
     hold('me', [me({ ...account, socialEnabled: false })]);
     hold('feed', [interest('Maya', 'Clean-up', 1)]);
-    renderUi(<FeedScreen />);
+    await showFeed();
     expect(screen.getByText(title)).toBeOnTheScreen();
     expect(screen.queryByText(/Maya/)).toBeNull();
   },
