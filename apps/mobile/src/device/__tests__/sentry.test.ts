@@ -130,11 +130,13 @@ it.each([
 );
 
 it('has saved a report by the time that a fatal error ends the app, and sends it at the next start', async () => {
-  answer = () => new Promise(() => undefined);
+  let endApp;
+  answer = () => new Promise((_resolve, reject) => (endApp = reject));
   reporter.report(new Error('Fatal'));
   await Sentry.flush();
   expect(await kept()).toHaveLength(1);
   await waitFor(() => expect(fetch.mock.lastCall[1].body).toContain('Fatal'));
+  endApp(new Error('The app was ended.'));
 
   answer = async () => ({ status: 200 });
   startSentry(DSN);
