@@ -36,6 +36,15 @@
         outline: 2px solid #f5f2ec;
         outline-offset: -2px;
       }
+      /* Every control's press. */
+      [data-springs]:active {
+        transform: scale(0.96);
+      }
+      @media (prefers-reduced-motion: no-preference) {
+        [data-springs] {
+          transition: transform 140ms cubic-bezier(0.3, 1.4, 0.6, 1);
+        }
+      }
     </style>
   </head>
   <body>

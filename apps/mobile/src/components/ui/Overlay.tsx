@@ -1,5 +1,6 @@
 import { NavigationContext } from 'expo-router/react-navigation';
 import {
+  Activity,
   createContext,
   use,
   useEffect,
@@ -17,6 +18,7 @@ interface Layer {
   id: string;
   content: ReactNode;
   dismiss: () => void;
+  ahead: boolean;
   /** Closed, and on its way out with the content that it last had. */
   leaving?: boolean;
 }
@@ -43,20 +45,24 @@ const hide = (id: string) =>
 const remove = (id: string) =>
   change((layers) => layers.filter((layer) => layer.id !== id));
 
+const isOpen = ({ ahead, leaving }: Layer) => !ahead && !leaving;
+
 export const OverlayLeaving = createContext(false);
 
 /** Whether a sheet covers the screen, so that the screen's own keys can rest. */
-export const useCovered = () =>
-  useLayers((layers) => layers.some((layer) => !layer.leaving));
+export const useCovered = () => useLayers((layers) => layers.some(isOpen));
 
 /**
  * While mounted, draws its children over the whole app. A native modal would hide toasts, and
  * iOS cannot open one while another closes. The children see the app's contexts, not the screen's.
  */
 export function Overlay({
+  ahead = false,
   onDismiss,
   children,
 }: {
+  /** Mounted out of sight and with no effects, so that it is quick to show when this turns false. */
+  ahead?: boolean;
   onDismiss: () => void;
   children: ReactNode;
 }) {
@@ -64,18 +70,20 @@ export function Overlay({
   const id = useId();
   const navigation = use(NavigationContext);
   // Layout effects deliver typed text in the same frame, which keeps the caret in place.
-  useLayoutEffect(() => show({ id, content: children, dismiss: onDismiss }));
+  useLayoutEffect(() =>
+    show({ id, content: children, dismiss: onDismiss, ahead }),
+  );
   useLayoutEffect(() => () => hide(id), [id]);
   useEffect(
-    () => navigation?.addListener('blur', onDismiss),
-    [navigation, onDismiss],
+    () => (ahead ? undefined : navigation?.addListener('blur', onDismiss)),
+    [ahead, navigation, onDismiss],
   );
   return null;
 }
 
 export function OverlayHost({ children }: { children: ReactNode }) {
   const layers = useLayers();
-  const top = layers.filter((layer) => !layer.leaving).at(-1);
+  const top = layers.filter(isOpen).at(-1);
   const dismiss = top?.dismiss;
   useEffect(() => dismiss && onDismissKey(dismiss), [dismiss]);
   return (
@@ -89,16 +97,18 @@ export function OverlayHost({ children }: { children: ReactNode }) {
 }
 
 function LayerView({ layer, covered }: { layer: Layer; covered: boolean }) {
-  const { id, content, leaving = false } = layer;
+  const { id, content, ahead, leaving = false } = layer;
   useEffect(() => {
     if (!leaving) return;
     const timer = setTimeout(() => remove(id), durations.normal);
     return () => clearTimeout(timer);
   }, [id, leaving]);
   return (
-    <Plane covered={covered} leaving={leaving}>
-      <OverlayLeaving value={leaving}>{content}</OverlayLeaving>
-    </Plane>
+    <Activity mode={ahead ? 'hidden' : 'visible'}>
+      <Plane covered={covered && !ahead} leaving={leaving}>
+        <OverlayLeaving value={leaving}>{content}</OverlayLeaving>
+      </Plane>
+    </Activity>
   );
 }
 

@@ -1,9 +1,10 @@
 import { Animated, Pressable, useAnimatedValue } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { PRESSED_SCALE, type SpringPressableProps } from './springPress';
+import type { SpringPressableProps } from './springPress';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
+const PRESSED_SCALE = 0.96;
 /** Comes to rest in about `durations.fast`, with a slight bounce. */
 const SPRING = { stiffness: 1600, damping: 56, useNativeDriver: true };
 

@@ -1,28 +1,46 @@
-import { Pressable, StyleSheet } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
-import { durations } from '@/constants/tokens';
-import { PRESSED_SCALE, type SpringPressableProps } from './springPress';
+import type { KeyboardEvent, MouseEvent } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { SpringPressableProps } from './springPress';
 
-/** A browser animates the press by itself, off the main thread. */
-export function SpringPressable({ style, ...rest }: SpringPressableProps) {
-  const still = useReducedMotion();
+/** A button takes these keys by itself. A switch, tab or checkbox is expected to take them too. */
+function clickOnKey(event: KeyboardEvent<HTMLElement>) {
+  const control = event.currentTarget;
+  if (control.role === 'button' || ![' ', 'Enter'].includes(event.key)) return;
+  event.preventDefault();
+  if (!event.repeat) control.click();
+}
+
+const SPRINGS = { springs: '' };
+
+/**
+ * A browser tracks the press, and animates it by the rules in public/index.html.
+ * react-native-web's Pressable would render at each hover, focus, press and release.
+ */
+export function SpringPressable({
+  onPress,
+  disabled,
+  style,
+  ...rest
+}: SpringPressableProps) {
+  const enabled = !disabled && {
+    dataSet: SPRINGS,
+    onKeyDown: clickOnKey,
+    onClick(event: MouseEvent) {
+      event.stopPropagation();
+      onPress();
+    },
+  };
   return (
-    <Pressable
+    <View
+      tabIndex={disabled ? -1 : 0}
+      aria-disabled={disabled}
       {...rest}
-      style={({ pressed }) => [
-        style,
-        !still && styles.springy,
-        pressed && styles.pressed,
-      ]}
+      {...enabled}
+      style={[!disabled && styles.enabled, style]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  springy: {
-    transitionProperty: 'transform',
-    transitionDuration: `${durations.fast}ms`,
-    transitionTimingFunction: 'cubic-bezier(0.3, 1.4, 0.6, 1)',
-  },
-  pressed: { transform: [{ scale: PRESSED_SCALE }] },
+  enabled: { cursor: 'pointer', touchAction: 'manipulation' },
 });

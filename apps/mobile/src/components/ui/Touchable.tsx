@@ -1,14 +1,12 @@
 import { StyleSheet } from 'react-native';
 import { sizes } from '@/constants/tokens';
 import { haptics } from '@/device/haptics';
-import { pressOnSpace } from '@/device/spaceKey';
 import { SpringPressable } from './SpringPressable';
 import type { SpringPressableProps } from './springPress';
 
 export interface TouchableProps extends SpringPressableProps {
   /** What a screen reader says. */
   label: string;
-  onPress: () => unknown;
 }
 
 /** The base of every control: a role, a label, a 44-point target, and a press that is seen and felt. */
@@ -17,7 +15,6 @@ export function Touchable({ label, onPress, style, ...rest }: TouchableProps) {
     <SpringPressable
       role="button"
       aria-label={label}
-      {...pressOnSpace}
       {...rest}
       onPress={() => {
         haptics.tap();

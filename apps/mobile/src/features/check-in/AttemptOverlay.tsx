@@ -43,18 +43,22 @@ interface Props<Stage = Attempt> {
   onClose: () => void;
 }
 
-export function AttemptOverlay(props: Props) {
+const DIALOG = {
+  role: 'dialog',
+  'aria-modal': true,
+  'aria-label': 'Check-in',
+} as const;
+
+export function AttemptOverlay({
+  ahead,
+  ...props
+}: Props & { ahead: boolean }) {
   return (
-    <Overlay onDismiss={props.onClose}>
+    <Overlay ahead={ahead} onDismiss={props.onClose}>
       <OverlayLeaving.Consumer>
         {(leaving) =>
           !leaving && (
-            <View
-              role="dialog"
-              aria-modal
-              aria-label="Check-in"
-              style={styles.fill}
-            >
+            <View {...(!ahead && DIALOG)} style={styles.fill}>
               <AttemptView {...props} />
             </View>
           )
@@ -66,7 +70,7 @@ export function AttemptOverlay(props: Props) {
 
 function AttemptView({ attempt, ...actions }: Props) {
   if (attempt.stage === 'sent')
-    return <SentView key={attempt.checkIn.id} attempt={attempt} {...actions} />;
+    return <SentView attempt={attempt} {...actions} />;
   if (attempt.stage !== 'locating')
     return <TroubleView attempt={attempt} {...actions} />;
   return (

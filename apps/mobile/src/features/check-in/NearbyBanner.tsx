@@ -15,10 +15,12 @@ import { useNearby } from './useNearby';
 export function NearbyBanner() {
   // A check-in takes the banner away, and laying the tab out again must not hold up the result.
   const here = useDeferredValue(useNearby());
-  const flow = useCheckInFlow();
+  const [first] = here;
+  const flow = useCheckInFlow(
+    here.length === 1 ? first?.opportunity : undefined,
+  );
   const [choosing, setChoosing] = useState(false);
   if (choosing && here.length === 0) setChoosing(false);
-  const [first] = here;
   return (
     <>
       {first &&

@@ -21,17 +21,40 @@ function settles(opportunity: Opportunity, fix: Fix): boolean {
   return isPrecise(fix) || outside <= 0 || outside > (fix.accuracyM ?? 0);
 }
 
-/** From a tap to its result. Render `overlay`: drawing over the screen is quicker than opening a route. */
-export function useCheckInFlow() {
+/** What a tap will show if all goes well. */
+const hopedFor = (opportunity: Opportunity): Attempt => ({
+  stage: 'sent',
+  opportunity,
+  fix: null,
+  checkIn: asUnsynced(
+    {
+      kind: 'checkin',
+      id: '',
+      opportunityId: opportunity.id,
+      capturedAt: opportunity.startAt,
+      ...fixAtVenue(opportunity),
+    },
+    opportunity,
+  ),
+});
+
+/**
+ * From a tap to its result. Render `overlay`: drawing over the screen is quicker than opening a route.
+ * The result for `likely` is mounted out of sight, and shows only once a check-in is saved.
+ */
+export function useCheckInFlow(likely?: Opportunity) {
   const viewer = useViewer();
   const consent = useLocationConsent();
   const [attempt, setAttempt] = useState<Attempt>();
+  /** Each result starts afresh. */
+  const [timesClosed, setTimesClosed] = useState(0);
   /** The attempt under way. Closing clears it, so a position that comes later is not used. */
   const running = useRef<object>(undefined);
 
   function close() {
     running.current = undefined;
     setAttempt(undefined);
+    setTimesClosed((times) => times + 1);
   }
 
   /** One at a time, so that a double tap saves one item. */
@@ -112,11 +135,14 @@ export function useCheckInFlow() {
   const pretend = (opportunity: Opportunity) =>
     run(() => submit(opportunity, fixAtVenue(opportunity)));
 
+  const drawn = attempt ?? (likely && hopedFor(likely));
   const overlay = (
     <>
-      {attempt && (
+      {drawn && (
         <AttemptOverlay
-          attempt={attempt}
+          key={timesClosed}
+          ahead={!attempt}
+          attempt={drawn}
           onRetry={checkIn}
           onClaim={claim}
           onClose={close}

@@ -1,12 +1,11 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { StyleSheet, View } from 'react-native';
-import { Arrival } from '@/components/ui/Arrival';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, radii, shadows, sizes, space } from '@/constants/tokens';
+import { RouteFrame } from './RouteFrame';
 import { tabBarLift } from './tabBarLift';
-import { HideWhenBlurred } from './HideWhenBlurred';
 
 const TABS = [
   { name: 'discover', label: 'Discover', icon: 'compass' },
@@ -20,11 +19,7 @@ export function TabsLayout() {
   return (
     <Tabs
       tabBar={(props) => <TabBar {...props} />}
-      screenLayout={({ children }) => (
-        <HideWhenBlurred>
-          <Arrival>{children}</Arrival>
-        </HideWhenBlurred>
-      )}
+      screenLayout={({ children }) => <RouteFrame>{children}</RouteFrame>}
       screenOptions={{ headerShown: false }}
     >
       {TABS.map(({ name }) => (

@@ -1,2 +1,0 @@
-/** Props that let the space bar press any control. A phone needs none. */
-export const pressOnSpace = {};

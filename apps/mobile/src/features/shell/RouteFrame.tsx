@@ -1,0 +1,3 @@
+export { Arrival as RouteFrame } from '@/components/ui/Arrival';
+
+export const STACK_PRESENTATION = 'card';
