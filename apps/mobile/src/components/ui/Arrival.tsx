@@ -2,7 +2,7 @@ import { createContext, use, useDeferredValue, type ReactNode } from 'react';
 
 const Arrived = createContext(true);
 
-/** Wraps a route, so that its header answers the touch at once and its scrolling body is drawn between the next frames. */
+/** Wraps a route, so that its header answers the touch at once and its body and footer are drawn between the next frames. */
 export function Arrival({ children }: { children: ReactNode }) {
   return <Arrived value={useDeferredValue(true, false)}>{children}</Arrived>;
 }

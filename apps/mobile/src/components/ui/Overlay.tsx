@@ -1,6 +1,5 @@
 import { NavigationContext } from 'expo-router/react-navigation';
 import {
-  Activity,
   createContext,
   use,
   useEffect,
@@ -9,7 +8,7 @@ import {
   useRef,
   type ReactNode,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { create } from 'zustand';
 import { durations } from '@/constants/tokens';
 import { onDismissKey, suspendInput } from '@/device/modal';
@@ -49,6 +48,9 @@ const isOpen = ({ ahead, leaving }: Layer) => !ahead && !leaving;
 
 export const OverlayLeaving = createContext(false);
 
+/** True while an overlay waits out of sight, where it must not speak or move. */
+export const OverlayAhead = createContext(false);
+
 /** Whether a sheet covers the screen, so that the screen's own keys can rest. */
 export const useCovered = () => useLayers((layers) => layers.some(isOpen));
 
@@ -61,7 +63,7 @@ export function Overlay({
   onDismiss,
   children,
 }: {
-  /** Mounted out of sight and with no effects, so that it is quick to show when this turns false. */
+  /** Laid out already but out of sight, so that it is quick to show when this turns false. */
   ahead?: boolean;
   onDismiss: () => void;
   children: ReactNode;
@@ -104,22 +106,24 @@ function LayerView({ layer, covered }: { layer: Layer; covered: boolean }) {
     return () => clearTimeout(timer);
   }, [id, leaving]);
   return (
-    <Activity mode={ahead ? 'hidden' : 'visible'}>
-      <Plane covered={covered && !ahead} leaving={leaving}>
+    <Plane covered={covered && !ahead} leaving={leaving} ahead={ahead}>
+      <OverlayAhead value={ahead}>
         <OverlayLeaving value={leaving}>{content}</OverlayLeaving>
-      </Plane>
-    </Activity>
+      </OverlayAhead>
+    </Plane>
   );
 }
 
 function Plane({
   covered,
   leaving,
+  ahead,
   children,
 }: {
   covered: boolean;
   /** Lets touches through. A plane that is only covered gets none anyway. */
   leaving?: boolean;
+  ahead?: boolean;
   children: ReactNode;
 }) {
   const view = useRef<View>(null);
@@ -130,13 +134,23 @@ function Plane({
   return (
     <View
       ref={view}
-      aria-hidden={covered}
+      aria-hidden={covered || ahead}
       collapsable={false}
-      style={[StyleSheet.absoluteFill, leaving && styles.untouchable]}
+      style={[
+        StyleSheet.absoluteFill,
+        leaving && styles.untouchable,
+        ahead && styles.unseen,
+      ]}
     >
       {children}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ untouchable: { pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+  untouchable: { pointerEvents: 'none' },
+  unseen: Platform.select<ViewStyle>({
+    web: { visibility: 'hidden' },
+    default: { opacity: 0, pointerEvents: 'none' },
+  }),
+});

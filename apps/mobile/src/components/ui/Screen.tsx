@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, space } from '@/constants/tokens';
 import { goBack } from '@/lib/goBack';
+import { useArrived } from './Arrival';
 import { BottomClearance } from './bottomClearance';
 import { IconButton } from './IconButton';
 import { KeyboardSafe } from './KeyboardSafe';
@@ -46,6 +47,7 @@ export function Screen({
 }: Props) {
   const insets = useSafeAreaInsets();
   const underHeader = use(UnderHeader);
+  const arrived = useArrived();
   return (
     <View role="main" style={styles.screen}>
       <KeyboardSafe>
@@ -61,7 +63,7 @@ export function Screen({
             )}
           </View>
         </BottomClearance>
-        {footer ? (
+        {footer && arrived ? (
           <Stack
             gap="sm"
             style={[

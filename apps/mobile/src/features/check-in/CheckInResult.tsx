@@ -1,12 +1,13 @@
 import { links, type SyncResult } from '@yvo/contract';
 import { refusalReason } from '@yvo/rules';
-import { useEffect, useState } from 'react';
+import { use, useEffect, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Coin } from '@/components/ui/Coin';
 import { Group } from '@/components/ui/Group';
 import { IconTile } from '@/components/ui/IconTile';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { Notice } from '@/components/ui/Notice';
+import { OverlayAhead } from '@/components/ui/Overlay';
 import { haptics } from '@/device/haptics';
 import { formatClock, formatDate } from '@/lib/format';
 import { useOnline } from '@/stores/connection';
@@ -59,10 +60,12 @@ export function CheckInResult({
   const confirming =
     Boolean(unsynced) && method === 'location' && online && patient;
 
+  const ahead = use(OverlayAhead);
   useEffect(() => {
+    if (ahead) return;
     const timer = setTimeout(() => setPatient(false), PATIENCE_MS);
     return () => clearTimeout(timer);
-  }, []);
+  }, [ahead]);
   useEffect(() => {
     if (celebrate) haptics.success();
   }, [celebrate]);

@@ -1,5 +1,6 @@
-import { useEffect, useState } from 'react';
+import { use, useEffect, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { OverlayAhead } from '@/components/ui/Overlay';
 import { Text } from '@/components/ui/Text';
 import { durations, type Ink } from '@/constants/tokens';
 import { plural } from '@/lib/format';
@@ -16,8 +17,9 @@ interface Props {
 export function ChipCount({ chips, color, counting }: Props) {
   const moving = !useReducedMotion() && counting;
   const [counted, setCounted] = useState(1);
+  const ahead = use(OverlayAhead);
   useEffect(() => {
-    if (!moving) return;
+    if (!moving || ahead) return;
     const startedAt = performance.now();
     let frame = requestAnimationFrame(function step() {
       const left = Math.max(0, 1 - (performance.now() - startedAt) / COUNT_MS);
@@ -25,7 +27,7 @@ export function ChipCount({ chips, color, counting }: Props) {
       if (left > 0) frame = requestAnimationFrame(step);
     });
     return () => cancelAnimationFrame(frame);
-  }, [chips, moving]);
+  }, [ahead, chips, moving]);
   const shown = moving ? counted : chips;
   return (
     <Text

@@ -1,6 +1,7 @@
-import { useEffect, type ReactNode } from 'react';
+import { use, useEffect, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { OverlayAhead } from '@/components/ui/Overlay';
 import { Screen } from '@/components/ui/Screen';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -53,7 +54,10 @@ export function ResultFrame({
     styles.ring,
     { width: size, height: size, backgroundColor: tint(accent, 0.06) },
   ];
-  useEffect(() => announce(title), [title]);
+  const ahead = use(OverlayAhead);
+  useEffect(() => {
+    if (!ahead) announce(title);
+  }, [ahead, title]);
   return (
     <Screen leave="close" onLeave={onClose} footer={footer}>
       <Stack gap="sm" center>

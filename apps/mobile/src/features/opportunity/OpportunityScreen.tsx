@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { EmptyState, ErrorState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonRows } from '@/components/ui/Skeleton';
+import { afterPaint } from '@/device/afterPaint';
 import { useOnline } from '@/stores/connection';
 import { useOpportunity } from '@/stores/opportunities';
 import { includeOpportunity } from '@/sync/pull';
@@ -20,11 +21,13 @@ export function OpportunityScreen() {
   const [answer, setAnswer] = useState<{ attempt: string; reached: boolean }>();
 
   // Also when it is held already, so that removing an interest cannot take it from under the reader.
-  useEffect(() => {
-    void includeOpportunity(id).then((reached) =>
-      setAnswer({ attempt, reached }),
-    );
-  }, [id, attempt]);
+  useEffect(
+    () =>
+      afterPaint(async () =>
+        setAnswer({ attempt, reached: await includeOpportunity(id) }),
+      ),
+    [id, attempt],
+  );
 
   if (opportunity && isRemoved(opportunity))
     return <RemovedOpportunity opportunity={opportunity} />;

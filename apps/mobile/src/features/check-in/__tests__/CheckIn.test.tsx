@@ -2,7 +2,7 @@ import { beforeEach, expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import * as Location from 'expo-location';
-import { AppState, Linking } from 'react-native';
+import { AccessibilityInfo, AppState, Linking } from 'react-native';
 import {
   answerRequests,
   openAccountWith,
@@ -128,6 +128,24 @@ test('the banner holds steady at the edge, and two quick taps check in once', as
   expect(Haptics.notificationAsync).toHaveBeenCalledTimes(1);
   await press('Done');
   expect(banner()).toBeNull();
+});
+
+test('the result that waits behind the banner is silent and out of reach until the check-in is saved', async () => {
+  const spoken = jest.mocked(AccessibilityInfo.announceForAccessibility);
+  const result = (options = {}) =>
+    screen.queryByText('Checking you in', options);
+  await show(NearbyBanner);
+  await standAt(10);
+  await wait(5000);
+  expect(result({ includeHiddenElements: true })).not.toBeVisible();
+  expect(result()).toBeNull();
+  expect(spoken).not.toHaveBeenCalled();
+  expect(saved()).toEqual([]);
+
+  await press(/You're at/);
+  expect(saved()).toHaveLength(1);
+  expect(result()).toBeVisible();
+  expect(spoken).toHaveBeenCalledWith('Checking you in');
 });
 
 test('the position is watched only while a window is open and the app is in front', async () => {
