@@ -14,7 +14,9 @@ export const venueTimeField: Field<VenueTime> = {
   read: (input) =>
     typeof input === 'string' &&
     /^[2-9]\d{3}-\d\d-\d\dT\d\d:\d\d$/.test(input) &&
-    !Number.isNaN(readingMs(input))
+    !Number.isNaN(readingMs(input)) &&
+    // Node rolls 30 February over, and Hermes a 13th month or a 25th hour too.
+    written(readingMs(input)) === input
       ? { value: input }
       : { error: 'Choose a date and a time.' },
 };

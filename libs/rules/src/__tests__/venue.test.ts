@@ -127,7 +127,7 @@ describe('venue time', () => {
     );
   });
 
-  test.each(['', '0002-03-13T10:00', '2027-13-01T10:00'])(
+  test.each(['', '0002-03-13T10:00', '2027-13-01T10:00', '2027-02-30T10:00'])(
     '%j is not a time yet',
     (typed) => {
       expect(venueTimeField.read(typed)).toHaveProperty('error');
