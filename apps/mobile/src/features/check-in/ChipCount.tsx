@@ -2,6 +2,7 @@ import { use, useEffect, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { OverlayAhead } from '@/components/ui/Overlay';
 import { Text } from '@/components/ui/Text';
+import { useCramped } from '@/components/ui/useCramped';
 import { durations, type Ink } from '@/constants/tokens';
 import { plural } from '@/lib/format';
 
@@ -15,6 +16,7 @@ interface Props {
 }
 
 export function ChipCount({ chips, color, counting }: Props) {
+  const cramped = useCramped();
   const moving = !useReducedMotion() && counting;
   const [counted, setCounted] = useState(1);
   const ahead = use(OverlayAhead);
@@ -34,6 +36,7 @@ export function ChipCount({ chips, color, counting }: Props) {
       role="img"
       aria-label={`+${plural(chips, 'chip')}`}
       variant="hero"
+      maxFontSizeMultiplier={cramped ? 1 : undefined}
       color={color}
       center
     >

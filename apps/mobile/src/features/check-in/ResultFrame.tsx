@@ -5,6 +5,7 @@ import { OverlayAhead } from '@/components/ui/Overlay';
 import { Screen } from '@/components/ui/Screen';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useCramped } from '@/components/ui/useCramped';
 import { durations, radii, tint, type Accent } from '@/constants/tokens';
 import { announce } from '@/device/announce';
 
@@ -23,6 +24,7 @@ interface Props {
 }
 
 const LARGEST_HALO = 196;
+const CRAMPED_HALO = 80;
 const BURST = {
   animationName: {
     '0%': { transform: [{ scale: 0.7 }] },
@@ -47,7 +49,7 @@ export function ResultFrame({
 }: Props) {
   const still = useReducedMotion();
   const halo = Math.min(
-    LARGEST_HALO,
+    useCramped() ? CRAMPED_HALO : LARGEST_HALO,
     Math.round(useWindowDimensions().height * 0.23),
   );
   const ring = (size: number) => [
