@@ -98,8 +98,10 @@ export function findLayoutFaults(): string[] {
   return faults;
 }
 
+export type Way = 'top' | 'down' | 'end';
+
 /** Runs in the page. Scrolls whatever is on show and can scroll, and says whether anything moved. */
-export function scrollOn(way: 'top' | 'down' | 'end'): boolean {
+export function scrollOn(way: Way): boolean {
   const boxes = [...document.querySelectorAll('div')].filter(
     (box) =>
       ['auto', 'scroll'].includes(getComputedStyle(box).overflowY) &&

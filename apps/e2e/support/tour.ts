@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { findLayoutFaults, scrollOn } from './layout';
+import { findLayoutFaults, scrollOn, type Way } from './layout';
 import {
   type Phone,
   type PhoneOptions,
@@ -106,7 +106,7 @@ export class Tour {
     for (let shot = 1; shot <= MOST_PICTURES; shot++) {
       await this.phone.screenshot(`${start}-${shot}`);
       const way = shot < MOST_PICTURES - 1 ? 'down' : 'end';
-      if (!(await this.page.evaluate(scrollOn, way))) break;
+      if (!(await this.page.evaluate<boolean, Way>(scrollOn, way))) break;
     }
   }
 }

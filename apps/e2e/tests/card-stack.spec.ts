@@ -261,6 +261,29 @@ test('swipe, undo, tap: the detail opens and no interest exists', async ({
   await expectSwipes(api, member, {});
 });
 
+test('a finger that lands before an undone card does still swipes it', async ({
+  api,
+  openPhone,
+}) => {
+  await makeCards(api, 'Alpha', 'Bravo');
+  const member = await api.make.member();
+  const phone = await openPhone({ as: member, path: links.discover });
+  await swipeCard(phone, 'right');
+  await expectSwipes(api, member, { Alpha: 'interest' });
+  await expect(phone.page.getByText('Alpha', { exact: true })).toHaveCount(0);
+
+  // Springs run by the time that each frame reports, so this keeps the card off screen.
+  await phone.page.evaluate(() => {
+    const [nextFrame, time] = [requestAnimationFrame, performance.now()];
+    window.requestAnimationFrame = (draw) => nextFrame(() => draw(time));
+  });
+  await press(phone, 'Undo last swipe');
+  await expectOnTop(phone, 'Alpha');
+  await expect(topCard(phone)).not.toBeInViewport();
+  await swipeCard(phone, 'left');
+  await expectSwipes(api, member, { Alpha: 'pass' });
+});
+
 test('the keyboard swipes and opens, and undo goes back 20 swipes, offline and after a restart', async ({
   api,
   openPhone,

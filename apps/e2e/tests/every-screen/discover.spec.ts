@@ -8,6 +8,27 @@ import { expect } from '../../support/test';
 import { atEachSize, test } from '../../support/tour';
 
 atEachSize(() => {
+  test('Discover and the calendar hold with nothing saved', async ({
+    api,
+    start,
+  }) => {
+    const tour = await start({
+      as: await api.make.member(),
+      path: links.discover,
+      // The profile arrives, and the signal goes before the cards do.
+      prepare: (page) =>
+        page.route('**/pull', (route) =>
+          'opportunities' in route.request().postDataJSON().collections
+            ? route.abort()
+            : route.continue(),
+        ),
+    });
+    await tour.check('discover with nothing saved', 'Nothing saved yet');
+    await openTab(tour.phone, 'Calendar');
+    await tour.page.getByText("isn't saved on this phone yet").waitFor();
+    await tour.inspect('calendar with nothing saved');
+  });
+
   test('Discover and the calendar hold', async ({ api, start }) => {
     const member = await api.make.member();
     const popular = await longOpportunity(api, { capacity: 2 });

@@ -82,6 +82,7 @@ atEachSize(() => {
       title: LONG.title,
       address: LONG.address,
     });
+    await steps.publish('reward', { title: LONG.reward });
     const reporter = api.as(await api.make.member());
     for (const subject of [{ opportunityId: venue.id }, { userId: flagged.id }])
       await reporter
@@ -104,7 +105,7 @@ atEachSize(() => {
     await tour.checkSheet(`Suspend @${flagged.handle}?`, 'Suspend');
 
     await page.goto(`/moderation/partners/${partner.id}`);
-    await tour.check('partner with long words', LONG.contact);
+    await tour.check('partner with long words', LONG.reward);
     await tour.checkSheet('Invite staff', 'Invite staff');
     await tour.checkSheet('Remove from staff?', `Remove ${LONG.contact}`);
     await tour.checkSheet('Remove verification?', 'Remove verification');
