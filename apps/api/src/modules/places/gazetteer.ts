@@ -23,6 +23,8 @@ const COUNTRY_NICKNAMES: Record<string, string> = {
 };
 // A name typed in full beats a longer one, unless that place is this many times larger.
 const WHOLE_NAME_WEIGHT = 30;
+// The numbers kept for each town. All names are one string, and `nameAt` is where this one starts.
+const FIGURES = ['lng', 'lat', 'population', 'nameAt'] as const;
 
 const wordsOf = (text: string) => foldText(text).split(' ').filter(Boolean);
 const shortened = (words: string[]) =>
@@ -31,6 +33,8 @@ const shortened = (words: string[]) =>
       Object.hasOwn(SHORT_FORMS, word) ? SHORT_FORMS[word] : word,
     )
     .join(' ');
+
+const keyOf = (name: string) => shortened(wordsOf(name));
 
 /** Gives the region of a town. Towns of one region share its object. */
 async function regionFinder(): Promise<(town: Town) => Region> {
@@ -79,29 +83,33 @@ export class Gazetteer {
     const names: string[] = [];
     const regions: Region[] = [];
     const figures: number[] = [];
+    let nameAt = 0;
     await forEachTown((town) => {
-      keys.push(shortened(wordsOf(town.name)));
+      keys.push(keyOf(town.name));
       names.push(town.name);
       regions.push(regionOf(town));
-      figures.push(town.lng, town.lat, town.population);
+      figures.push(town.lng, town.lat, town.population, nameAt);
+      nameAt += town.name.length;
     });
-    return new Gazetteer(keys, names, regions, Float64Array.from(figures));
-  }
-
-  /** The towns' numbers, in the order of their keys. */
-  private readonly inOrder: Uint32Array;
-
-  private constructor(
-    private readonly keys: string[],
-    private readonly names: string[],
-    private readonly regions: Region[],
-    private readonly figures: Float64Array,
-  ) {
-    this.inOrder = Uint32Array.from(keys.keys()).sort((one, other) => {
+    const inOrder = Uint32Array.from(keys.keys()).sort((one, other) => {
       const [a = '', b = ''] = [keys[one], keys[other]];
       return a < b ? -1 : Number(a > b);
     });
+    return new Gazetteer(
+      inOrder,
+      names.join(''),
+      regions,
+      Float64Array.from(figures),
+    );
   }
+
+  private constructor(
+    /** The towns' numbers, in the order of their names' `keyOf`. */
+    private readonly inOrder: Uint32Array,
+    private readonly names: string,
+    private readonly regions: Region[],
+    private readonly figures: Float64Array,
+  ) {}
 
   /** Reads the query as the start of a name, then any words of its region or country. Larger places come first. */
   search(query: string, limit: number): Place[] {
@@ -110,22 +118,18 @@ export class Gazetteer {
     for (let nameLength = words.length; nameLength > 0; nameLength--) {
       const name = shortened(words.slice(0, nameLength));
       const regionWords = words.slice(nameLength);
-      for (const town of this.inOrder.subarray(this.firstFrom(name))) {
-        if (!this.keys[town]?.startsWith(name)) break;
+      const first = this.countWhile((key) => key < name);
+      const wholeNames = this.countWhile((key) => key <= name) - first;
+      const end = this.countWhile((key) => key < name || key.startsWith(name));
+      this.inOrder.subarray(first, end).forEach((town, index) => {
         const known = this.regions[town]?.words;
-        if (
-          scores.has(town) ||
-          !regionWords.every((typed) =>
-            known?.some((word) => word.startsWith(typed)),
-          )
-        )
-          continue;
-        const population = (this.figures[town * 3 + 2] ?? 0) + 1;
-        scores.set(
-          town,
-          population * (this.keys[town] === name ? WHOLE_NAME_WEIGHT : 1),
+        const inRegion = regionWords.every((typed) =>
+          known?.some((word) => word.startsWith(typed)),
         );
-      }
+        if (!inRegion || scores.has(town)) return;
+        const weight = index < wholeNames ? WHOLE_NAME_WEIGHT : 1;
+        scores.set(town, ((this.figure(town, 'population') ?? 0) + 1) * weight);
+      });
     }
     return [...scores]
       .sort(([, a], [, b]) => b - a)
@@ -133,19 +137,31 @@ export class Gazetteer {
       .map(([town]) => this.place(town));
   }
 
-  private firstFrom(key: string): number {
-    let [low, high] = [0, this.keys.length];
+  /** How many towns, from the start of `inOrder`, have a key that passes. */
+  private countWhile(passes: (key: string) => boolean): number {
+    let [low, high] = [0, this.inOrder.length];
     while (low < high) {
       const middle = (low + high) >> 1;
-      if ((this.keys[this.inOrder[middle] ?? 0] ?? key) < key) low = middle + 1;
+      if (passes(keyOf(this.name(this.inOrder[middle] ?? 0)))) low = middle + 1;
       else high = middle;
     }
     return low;
   }
 
+  private figure(town: number, which: (typeof FIGURES)[number]) {
+    return this.figures[town * FIGURES.length + FIGURES.indexOf(which)];
+  }
+
+  private name(town: number): string {
+    return this.names.slice(
+      this.figure(town, 'nameAt'),
+      this.figure(town + 1, 'nameAt'),
+    );
+  }
+
   private place(town: number): Place {
-    const [lng = 0, lat = 0] = this.figures.subarray(town * 3);
+    const [lng = 0, lat = 0] = this.figures.subarray(town * FIGURES.length);
     const { region = '', country = '' } = this.regions[town] ?? {};
-    return { name: this.names[town] ?? '', region, country, lat, lng };
+    return { name: this.name(town), region, country, lat, lng };
   }
 }
