@@ -6,6 +6,9 @@ import { useMe } from '@/stores/mirror';
 /** The first screen comes first. */
 const HEAD_START_MS = 1000;
 const BETWEEN_FILES_MS = 20;
+/** Time to answer a touch or a scroll, before any more loading. */
+const AFTER_INPUT_MS = 700;
+const INPUTS = ['pointerdown', 'pointermove', 'pointerup', 'scroll', 'keydown'];
 
 const pause = (ms: number) => new Promise((done) => setTimeout(done, ms));
 
@@ -16,6 +19,10 @@ const routesIn = (group: string) =>
     .map((file) => (): unknown => routes(file));
 
 async function loadAhead(role: string, signal: AbortSignal) {
+  let busyUntil = 0;
+  const holdOff = () => (busyUntil = performance.now() + AFTER_INPUT_MS);
+  for (const input of INPUTS)
+    addEventListener(input, holdOff, { capture: true, passive: true, signal });
   // Until the app is saved, this would compete for a poor connection.
   await navigator.serviceWorker?.ready;
   await pause(HEAD_START_MS);
@@ -23,6 +30,8 @@ async function loadAhead(role: string, signal: AbortSignal) {
     ...partsToLoadAhead,
     ...['tabs', role, 'app'].flatMap(routesIn),
   ]) {
+    while (performance.now() < busyUntil)
+      await pause(busyUntil - performance.now());
     if (signal.aborted) return;
     await load();
     await pause(BETWEEN_FILES_MS);
@@ -35,7 +44,10 @@ export function LoadAhead() {
   useEffect(() => {
     const stop = new AbortController();
     // A file that fails here is fetched again when its screen opens.
-    if (role) loadAhead(role, stop.signal).catch(() => undefined);
+    if (role)
+      void loadAhead(role, stop.signal)
+        .catch(() => undefined)
+        .then(() => stop.abort());
     return () => stop.abort();
   }, [role]);
   return null;
