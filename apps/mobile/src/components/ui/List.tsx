@@ -6,6 +6,7 @@ import { Refresher } from '@/device/Refresher';
 import { useArrived } from './Arrival';
 import { useBottomClearance } from './bottomClearance';
 import { FlashList } from './largeParts';
+import { ListScroller } from './ListScroller';
 import { Spinner } from './Spinner';
 
 export type ListRef<Item> = FlashListRef<Item>;
@@ -38,6 +39,7 @@ export function List<Item>({
     <FlashList
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
+      renderScrollComponent={ListScroller}
       drawDistance={DRAW_DISTANCE}
       onEndReachedThreshold={1}
       // New rows at the top should show, unless a list asks to keep its place.
