@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { colors, sizes } from '@/constants/tokens';
+import { colors } from '@/constants/tokens';
 import { formatAgo } from '@/lib/format';
 import { deedOf, namesOf, type Story } from './selectors';
-import { SubjectCard } from './SubjectCard';
+import { INDENT, SubjectCard } from './SubjectCard';
 
 interface Props {
   story: Story;
@@ -50,7 +50,7 @@ const PADDING = 14;
 
 const styles = StyleSheet.create({
   row: {
-    paddingLeft: sizes.target + 6,
+    paddingLeft: INDENT,
     paddingVertical: PADDING,
     borderBottomWidth: 1,
     borderColor: colors.line,

@@ -12,6 +12,7 @@ import { leadTagStyle } from '@/constants/tags';
 import {
   colors,
   radii,
+  sizes,
   space,
   type Accent,
   type Ink,
@@ -21,6 +22,9 @@ import { setInterest } from '@/features/opportunity/setInterest';
 import { phaseOf } from '@/features/opportunity/standing';
 import { rewardLook } from '@/features/shop/rewardLook';
 import { formatMoment } from '@/lib/format';
+
+/** The room that a row leaves for its avatar. Large text takes it back for the card. */
+export const INDENT = sizes.target + 6;
 
 // Below this width the title needs the tile's room.
 const ROOMY = 360;
@@ -92,11 +96,13 @@ export function SubjectCard({ event, nowMs, mine }: Props) {
     nowMs,
   );
   const stacked = fontScale > 1.4;
+  const card = [styles.card, stacked && styles.fullWidth];
+  const earned = chips !== undefined && <ChipAmount amount={chips} signed />;
   const subject = (
     <Touchable
       label={`${title}, ${detail}`}
       onPress={() => router.navigate(link)}
-      style={[styles.line, joinable ? !stacked && styles.grow : styles.card]}
+      style={[styles.line, joinable ? !stacked && styles.grow : card]}
     >
       {width / fontScale >= ROOMY && (
         <IconTile icon={icon} accent={accent} size={44} />
@@ -108,8 +114,9 @@ export function SubjectCard({ event, nowMs, mine }: Props) {
         <Text variant="small" color={ink} numberOfLines={1}>
           {detail}
         </Text>
+        {stacked && earned}
       </View>
-      {chips !== undefined && <ChipAmount amount={chips} signed />}
+      {!stacked && earned}
       {chips === undefined && !joinable && (
         <Icon name="chevron-right" color="muted" />
       )}
@@ -117,7 +124,7 @@ export function SubjectCard({ event, nowMs, mine }: Props) {
   );
   if (!joinable) return subject;
   return (
-    <View style={[styles.card, !stacked && styles.line, styles.pair]}>
+    <View style={[card, !stacked && styles.line, styles.pair]}>
       {subject}
       <Button
         small
@@ -142,6 +149,7 @@ const styles = StyleSheet.create({
     borderColor: colors.line,
     backgroundColor: colors.card,
   },
+  fullWidth: { marginLeft: -INDENT },
   pair: { gap: space.sm },
   line: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   grow: { flex: 1 },
