@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 
 /**
- * Look-ups asked for in one turn of the event loop share one round trip, which costs more than the look-up.
+ * Calls made in one turn of the event loop share one round trip, which costs more than the work of each.
  * Nothing is kept: every answer is read after it was asked for.
  */
 export function batched<Key, Value>(

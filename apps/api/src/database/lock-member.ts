@@ -32,6 +32,6 @@ export async function lockActingMember(
 export const memberVersion = (userId: SQL) =>
   sql`(select xmin::text from users where id = ${userId})`;
 
-/** Locks an active member and gives one row, unless their version has moved on, even during the wait for the lock. */
+/** Locks an active member and gives one row, unless their version has moved on or somebody else holds the lock. */
 export const lockUnchangedMember = (userId: SQL, version: SQL) =>
-  sql`select from users where id = ${userId} and xmin::text = ${version} and ${ACTIVE} for no key update`;
+  sql`select from users where id = ${userId} and xmin::text = ${version} and ${ACTIVE} for no key update skip locked`;

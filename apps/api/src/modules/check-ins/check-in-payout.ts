@@ -28,7 +28,7 @@ export type Payment = Attendance &
     now: string;
   };
 
-/** `with` queries for the ledger row, the tasks and the feed event. A `from` clause that finds no row stops all three. */
+/** `with` queries for the ledger row, the tasks and the feed event. With a `from` clause they are written for each of its rows. */
 export const paymentWrites = (p: Placeholders<Payment>, from = sql``) => sql`
   paid as (${appendToLedger(
     sql`select ${p.userId}, ${p.chipValue}, 'checkin', ${p.id}, ${p.title}, ${p.target}, ${p.now} ${from}`,

@@ -52,7 +52,7 @@ export interface Receipt {
 }
 
 export const insertReceipt = ({ userId, id, answer }: Placeholders<Receipt>) =>
-  sql`insert into sync_receipts (user_id, id, answer) select ${userId}, ${id}, ${answer}`;
+  sql`insert into sync_receipts (user_id, id, answer) select ${userId}, ${id}, ${answer}::jsonb`;
 const saveReceipt = statement(insertReceipt);
 
 /** Takes a device's outbox in order. Features register the kinds of item that they apply. */

@@ -15,6 +15,7 @@ import { startTestApi } from '../../../testing/test-api';
 import { audit } from '../../audit/audit';
 import { PathwayProgress } from '../../pathways/pathway-progress';
 import { CheckInsService } from '../check-ins.service';
+import { SyncService } from '../../sync/sync.service';
 
 const ROUNDS = 8;
 
@@ -94,6 +95,45 @@ test('members who check in at the same moment each get their own answer', async 
   expect(
     results.flat().map(({ award, rejectCode }) => award?.chips ?? rejectCode),
   ).toEqual(visits.map((_, n) => (n % 3 ? n + 1 : 'cancelled')));
+});
+
+// Straight to the service, so that they are sure to share one write.
+const together = async (...visits) =>
+  (
+    await Promise.all(
+      visits.map(([member, item]) =>
+        api.app.get(SyncService).apply(member, [item]),
+      ),
+    )
+  ).flatMap(({ results }) => results);
+
+test("one member's two check-ins far apart, in one write, are both paid and flagged", async () => {
+  const member = await api.make.member();
+  const venues = [
+    await onNow(api),
+    await onNow(api, northOf(api.make.town, 300_000)),
+  ];
+  await together(...venues.map((venue) => [member, checkInItem(api, venue)]));
+  expect(
+    await api.db.orm
+      .select()
+      .from(checkIns)
+      .where(eq(checkIns.userId, member.id)),
+  ).toMatchObject(
+    venues.map(() => ({ status: 'accepted', flaggedAt: expect.any(String) })),
+  );
+});
+
+test('a taken id costs the others in its write nothing', async () => {
+  const venue = await onNow(api);
+  const taken = checkInItem(api, venue);
+  await api.sync(await api.make.member(), taken);
+  expect(
+    await together(
+      [await api.make.member(), taken],
+      [await api.make.member(), checkInItem(api, venue)],
+    ),
+  ).toMatchObject([{ rejectCode: 'invalid' }, { award: { chips: 10 } }]);
 });
 
 test("a milestone's last two tasks, done at once, pay its bonus once", async () => {
