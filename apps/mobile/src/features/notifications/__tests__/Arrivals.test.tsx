@@ -159,6 +159,7 @@ it('does not repeat, as a toast, the refusal that a check-in screen is showing',
     arrive({
       ...streak,
       id,
+      type: 'notice',
       title: `Refused ${id}`,
       target: `/check-in/${id}`,
     });
