@@ -1,12 +1,7 @@
-import {
-  freePort,
-  LOOPBACK,
-  REPOSITORY_ROOT,
-  ServerProcess,
-} from '@yvo/testbed';
+import { freePort, REPOSITORY_ROOT, ServerProcess } from '@yvo/testbed';
 import { execFile } from 'node:child_process';
 import { mkdtempSync, rmSync } from 'node:fs';
-import { networkInterfaces, tmpdir } from 'node:os';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import request from 'supertest';
@@ -24,11 +19,8 @@ const env = {
   EXPO_UNSTABLE_HEADLESS: '1',
   EXPO_NO_TELEMETRY: '1',
 };
-const thisComputer =
-  Object.values(networkInterfaces())
-    .flat()
-    .find(({ family, internal }) => family === 'IPv4' && !internal)?.address ??
-  LOOPBACK;
+// Stands for the computer's address on a network: a server that listens on 127.0.0.1 alone refuses it too.
+const thisComputer = '127.0.0.2';
 
 const answers = (url) =>
   fetch(url).then(
