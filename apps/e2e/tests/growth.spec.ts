@@ -75,6 +75,22 @@ test('Impact adds up, and its service record prints and exports', async ({
   );
 });
 
+test('a row of the service record says how many of its hours count as service', async ({
+  api,
+  openPhone,
+}) => {
+  const member = await api.make.member();
+  for (const serviceHours of [1.5, 0])
+    await api.sync(
+      member,
+      checkInItem(api, await onNow(api, { serviceHours })),
+    );
+  const phone = await openPhone({ as: member, path: links.impact });
+  for (const words of ['1.5 service hours.', 'No service hours.'])
+    await expect(phone.page.getByText(words)).toBeVisible();
+  await phone.screenshot('impact-service-hours');
+});
+
 test('offline, a long service record has whole totals and says that there is more', async ({
   api,
   openPhone,

@@ -16,7 +16,7 @@ import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Inline, Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import type { Ink } from '@/constants/tokens';
+import { space, type Ink } from '@/constants/tokens';
 import { printPage } from '@/device/share';
 import { UntilLoaded } from '@/features/shell/UntilLoaded';
 import { formatDate, formatNumber, plural } from '@/lib/format';
@@ -39,7 +39,7 @@ export function ImpactScreen() {
         header={
           <UntilLoaded name="impact">
             {impact && (
-              <Stack gap="gutter">
+              <Stack gap="gutter" style={styles.header}>
                 <Figures
                   label="Last 30 days"
                   figures={impact.last30Days}
@@ -139,13 +139,20 @@ function RecordActions({ empty }: { empty: boolean }) {
 }
 
 function RecordRow({ row }: { row: ServiceRecordRow }) {
+  const counted =
+    row.serviceHours > 0
+      ? plural(row.serviceHours, 'service hour')
+      : 'No service hours';
   return (
     <Row
       title={row.title}
-      subtitle={`${formatDate(row.startAt, row.timeZone)}, ${row.partnerName}. Confirmed by ${CONFIRMED_BY[row.method].toLowerCase()}`}
+      subtitle={`${formatDate(row.startAt, row.timeZone)}, ${row.partnerName}. ${counted}. Confirmed by ${CONFIRMED_BY[row.method].toLowerCase()}`}
       value={plural(row.hours, 'hour')}
     />
   );
 }
 
-const styles = StyleSheet.create({ grow: { flex: 1 } });
+const styles = StyleSheet.create({
+  header: { paddingBottom: space.md },
+  grow: { flex: 1 },
+});
