@@ -143,6 +143,29 @@ test("the demo's stand-in checks in with no location permission", async ({
   await phone.screenshot('check-in-result-small');
 });
 
+test('a member who has checked in is no longer asked to show interest', async ({
+  api,
+  openPhone,
+}) => {
+  const [member, venue] = [await api.make.member(), await onNow(api)];
+  const phone = await openPhone({
+    as: member,
+    path: links.opportunity(venue.id),
+    at: venue,
+  });
+  await expect(button(phone, "I'm interested")).toBeVisible();
+  await button(phone, 'Check in').tap();
+  await expect(heading(phone, "You're checked in")).toBeVisible();
+  await button(phone, 'Done').tap();
+  await expect(heading(phone, venue.title)).toBeVisible();
+  await expect(button(phone, "I'm interested")).toHaveCount(0);
+
+  await phone.page.goto(links.calendar);
+  await expect(button(phone, /Checked in$/)).toBeVisible();
+  await expect(phone.page.getByText('Be the first')).toHaveCount(0);
+  await phone.screenshot('calendar-checked-in');
+});
+
 test('a check-in refused on a later sync stays in My chips with its reason', async ({
   api,
   openPhone,

@@ -19,7 +19,7 @@ import { useNow } from '@/stores/clock';
 import { InterestLine } from './InterestLine';
 import { setInterest } from './setInterest';
 import { spokenSummary } from './spokenSummary';
-import { isRemoved, phaseOf, takesInterest, type Phase } from './standing';
+import { invitesInterest, isRemoved, phaseOf, type Phase } from './standing';
 import { useDistance } from './useDistance';
 
 interface Props {
@@ -52,7 +52,7 @@ export function OpportunityCard({ opportunity, onRemoved }: Props) {
   const cramped = useCramped();
   const wide = useWindowDimensions().width >= ROOM_FOR_A_TILE;
   const interested = mySwipe === 'interest';
-  const open = takesInterest(phase);
+  const open = invitesInterest(opportunity, now);
   const hasHeart = !opportunity.checkedIn && (open || interested);
   const { icon, accent } = leadTagStyle(tags);
 

@@ -29,7 +29,7 @@ import { refresh } from '@/sync/pull';
 import { InterestLine } from './InterestLine';
 import { OpportunityCover } from './OpportunityCover';
 import { setInterest } from './setInterest';
-import { ownTagsFirst, phaseOf, takesInterest } from './standing';
+import { invitesInterest, ownTagsFirst, phaseOf } from './standing';
 import { VenueCard } from './VenueCard';
 
 interface Props {
@@ -83,7 +83,7 @@ export function OpportunityDetail({ opportunity }: Props) {
 
       {cramped && checkIn}
 
-      {takesInterest(phase) && (
+      {invitesInterest(opportunity, now) && (
         <Stack>
           <InterestLine opportunity={opportunity} />
           <Button

@@ -1,6 +1,6 @@
 import type { Opportunity } from '@yvo/contract';
 import { formatVenueTime, plural } from '@/lib/format';
-import { interestWords } from './standing';
+import { interestWords, invitesInterest } from './standing';
 
 /** A whole card as a screen reader says it. `extras` are what only some cards show. */
 export function spokenSummary(
@@ -15,7 +15,7 @@ export function spokenSummary(
     formatVenueTime(row, now),
     plural(row.chipValue, 'chip'),
     ...extras,
-    count + rest,
+    invitesInterest(row, now) && count + rest,
   ]
     .filter(Boolean)
     .join('. ');

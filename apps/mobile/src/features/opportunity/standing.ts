@@ -18,6 +18,10 @@ export const isRemoved = ({ address }: Opportunity) => address === '';
 export const takesInterest = (phase: Phase) =>
   phase === 'upcoming' || phase === 'onNow';
 
+/** Someone who is there already is not asked whether they would like to go. */
+export const invitesInterest = (row: Opportunity, now: number) =>
+  !row.checkedIn && takesInterest(phaseOf(row, now));
+
 export const mayBeFull = ({ capacity, interestCount }: Opportunity) =>
   capacity !== null && interestCount >= capacity;
 
