@@ -95,6 +95,18 @@ test('the town has a stack, a shop, pathways, friends and a history that adds up
   expect(await audit(api.db)).toEqual([]);
 });
 
+test('a demo partner has an ended session that the member can still claim', async () => {
+  const { partnerId } = await read('partner', '/me');
+  const now = api.clock.now().getTime();
+  const rows = await api.pull(await signIn('member'), 'opportunities');
+  expect(
+    rows.filter(
+      ({ partner, endAt, checkedIn }) =>
+        partner.id === partnerId && Date.parse(endAt) < now && !checkedIn,
+    ),
+  ).toMatchObject([{ title: 'Meet a mentor' }]);
+});
+
 test('a second start doubles nothing, and brings back a deleted account', async () => {
   const { balance } = await read('member', '/me');
   await api
