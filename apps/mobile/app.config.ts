@@ -9,7 +9,7 @@ const config: ExpoConfig = {
   name: 'Youth Volunteer',
   slug: 'yvo',
   scheme: 'yvo',
-  version: '0.1.0',
+  version: '0.2.0',
   icon: './assets/icon.png',
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
