@@ -13,8 +13,10 @@ export class ApiError extends Error {
   }
 }
 
-export const invalid = (fields: FieldErrors) =>
-  new ApiError(400, 'invalid', describeErrors(fields), { fields });
+export const invalid = (
+  fields: FieldErrors,
+  message = describeErrors(fields),
+) => new ApiError(400, 'invalid', message, { fields });
 
 export const signedOut = () =>
   new ApiError(401, 'signed_out', 'Sign in to carry on.');

@@ -48,15 +48,19 @@ export function readOrRefuse<Value>(
   name: string,
   field: Field<Value>,
   input: unknown,
+  message?: string,
 ): Value {
   const reading = field.read(input);
-  if ('error' in reading) throw invalid({ [name]: reading.error });
+  if ('error' in reading) throw invalid({ [name]: reading.error }, message);
   return reading.value;
 }
 
+const BROKEN_LINK = 'That link is broken. Its id is cut short or mistyped.';
+
 export const IdParam = (name = 'id') =>
   Param(name, {
-    transform: (input: unknown) => readOrRefuse(name, idField, input),
+    transform: (input: unknown) =>
+      readOrRefuse(name, idField, input, BROKEN_LINK),
   });
 
 /** Copies only declared keys. Nest's own pipe walks the whole body, and deep nesting overflows its stack. */

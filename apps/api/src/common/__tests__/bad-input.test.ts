@@ -22,6 +22,14 @@ const callerFor = (path) =>
       ? api.make.moderator()
       : api.make.member();
 
+test('a link that was cut short is refused in words for a member', async () => {
+  const { body } = await api
+    .as(member)
+    .get(`/rewards/${randomUUID().slice(0, 20)}`)
+    .expect(400);
+  expect(body.message).toMatch(/^That link is broken/);
+});
+
 test('every documented field refuses a value of the wrong shape by name, and nothing changes', async () => {
   const { body: docs } = await api.as().get('/docs-json').expect(200);
   const attempts = [];
