@@ -243,10 +243,18 @@ test('a member whose battery died finds the ended event without having swiped, a
     api.make.opportunity({ title, startsInMs: -days * DAY_MS });
   await endedAgo(2, 'Food bank sorting');
   await endedAgo(8, 'Too long ago');
+  for (let n = 0; n < 20; n++) await api.make.opportunity();
   const { page } = await openPhone({ as: member, path: '/discover' });
+  const search = page.getByLabel('Search opportunities');
+  const ended = page.getByText('Ended. Were you there?');
 
   await page.getByRole('button', { name: 'Search in a list' }).click();
-  await expect(page.getByText('Ended. Were you there?')).toBeVisible();
+  await search.fill('food bank');
+  await expect(ended).toBeInViewport();
+  await search.clear();
+  await expect(ended).toBeHidden();
+  await page.getByRole('tab', { name: 'Ended' }).click();
+  await expect(ended).toBeInViewport();
   await expect(page.getByText('Too long ago')).toBeHidden();
   await page.getByText('Food bank sorting').click();
   await page.getByRole('button', { name: 'I was there' }).click();

@@ -1,6 +1,7 @@
 import { links } from '@yvo/contract';
-import { DAY_MS, HOUR_MS } from '@yvo/rules';
+import { CARDS_KEPT_OFFLINE, DAY_MS, HOUR_MS } from '@yvo/rules';
 import { socialSteps } from '../../../api/src/testing/social-steps';
+import { StaffSteps } from '../../../api/src/testing/staff-steps';
 import { expectOnTop, openTab, swipeCard, topCard } from '../../support/cards';
 import { LONG, longMember, longOpportunity } from '../../support/long-words';
 import { fill } from '../../support/staff';
@@ -51,7 +52,9 @@ atEachSize(() => {
     await tour.check('discover all seen', "That's all within");
 
     await tour.tap('Search in a list');
-    await tour.check('discover list', 'Ended. Were you there?');
+    await tour.check('discover list', 'Coming up');
+    await openTab(phone, 'Ended');
+    await tour.check('discover list of ended', 'Ended. Were you there?');
     await fill(page, { 'Search opportunities': 'zebra' });
     await tour.check('discover nothing found', 'Nothing found');
 
@@ -65,6 +68,26 @@ atEachSize(() => {
     await page.goto(links.opportunity(popular.id));
     await tour.check('opportunity with long words', LONG.address);
     await tour.checkSheet('Report this opportunity', 'Report this opportunity');
+    const staff = await StaffSteps.start(api);
+    await staff.takeDown('opportunity', popular.id).expect(200);
+    await tour.check('opportunity taken down', "Please don't go");
+  });
+
+  test('Discover holds with every saved card swiped', async ({
+    api,
+    start,
+  }) => {
+    const member = await api.make.member();
+    const { id: partnerId } = await api.make.partner();
+    for (let n = 0; n < CARDS_KEPT_OFFLINE; n++)
+      await socialSteps(api).interest(
+        member,
+        await api.make.opportunity({ partnerId }),
+      );
+    const tour = await start({ as: member, path: links.discover });
+    await tour.page.getByText("That's all within").waitFor();
+    await tour.page.context().setOffline(true);
+    await tour.check('discover out of saved cards', "That's every saved card");
   });
 });
 

@@ -1,8 +1,10 @@
 import type { DiscoverFilter } from '@yvo/contract';
 import { compareText, LATE_ARRIVAL_MS, MINUTE_MS } from '@yvo/rules';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/SearchField';
+import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { space } from '@/constants/tokens';
 import { OpportunityList } from '@/features/opportunity/OpportunityList';
@@ -14,6 +16,10 @@ import { FilteredOut, NothingSaved, SeenEverything } from './emptyStates';
 import { selectMatches } from './selectors';
 
 const LONGEST_SEARCH = 80;
+const SHELVES = [
+  { value: 'ahead', label: 'Now and next' },
+  { value: 'ended', label: 'Ended' },
+] as const;
 
 interface Props {
   filter: DiscoverFilter;
@@ -32,6 +38,11 @@ export function SearchList({ filter, onSearch }: Props) {
   const missed = selectMatches(rows, me, filter, now - LATE_ARRIVAL_MS)
     .filter((row) => phaseOf(row, now) === 'over' && !row.checkedIn)
     .sort((a, b) => compareText(b.endAt, a.endAt));
+  const [shelf, setShelf] = useState<'ahead' | 'ended'>('ahead');
+  const hasBoth = matches.length > 0 && missed.length > 0;
+  const showsEnded = hasBoth ? shelf === 'ended' : missed.length > 0;
+  const inPhase = (phase: ReturnType<typeof phaseOf>) =>
+    matches.filter((row) => phaseOf(row, now) === phase);
   const anyMatch = (wider: DiscoverFilter) =>
     selectMatches(rows, me, wider, now).length > 0;
 
@@ -59,18 +70,20 @@ export function SearchList({ filter, onSearch }: Props) {
           onChangeText={onSearch}
         />
       </View>
+      {hasBoth && (
+        <SegmentedTabs tabs={SHELVES} value={shelf} onChange={setShelf} />
+      )}
       <OpportunityList
-        sections={[
-          {
-            label: 'On now',
-            rows: matches.filter((row) => phaseOf(row, now) === 'onNow'),
-          },
-          {
-            label: 'Coming up',
-            rows: matches.filter((row) => phaseOf(row, now) === 'upcoming'),
-          },
-          { label: 'Ended. Were you there?', rows: missed },
-        ]}
+        // So that each shelf opens at its top.
+        key={String(showsEnded)}
+        sections={
+          showsEnded
+            ? [{ label: 'Ended. Were you there?', rows: missed }]
+            : [
+                { label: 'On now', rows: inPhase('onNow') },
+                { label: 'Coming up', rows: inPhase('upcoming') },
+              ]
+        }
         empty={whyEmpty()}
       />
     </>
