@@ -68,4 +68,15 @@ atEachSize(() => {
     await page.goto(links.notifications);
     await tour.check('notifications with a long one', LONG.reason);
   });
+
+  test('the recovery screen holds', async ({ api, start }) => {
+    const tour = await start({
+      as: await api.make.member(),
+      path: links.settings,
+      prepare: (page) =>
+        page.route('**/home-area-*.js', (route) => route.abort()),
+    });
+    await tour.tap('Home area');
+    await tour.check('crash', "It's not your fault");
+  });
 });

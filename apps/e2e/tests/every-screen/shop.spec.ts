@@ -35,6 +35,12 @@ atEachSize(() => {
       .getByRole('button', { name: 'Try again' })
       .waitFor();
     await tour.inspect('sheet reward that is gone');
+
+    await page.goto(links.shop);
+    await tour.tap(LONG.reward);
+    await page.route(/api.*redemptions/, (route) => route.abort());
+    await tour.tap('Redeem for 30 chips');
+    await tour.check('sheet purchase with no reply', "We didn't hear back");
   });
 
   test("the counter's results hold", async ({ api, start }) => {

@@ -109,6 +109,9 @@ atEachSize(() => {
     await tour.checkSheet('Invite staff', 'Invite staff');
     await tour.checkSheet('Remove from staff?', `Remove ${LONG.contact}`);
     await tour.checkSheet('Remove verification?', 'Remove verification');
+    const unverified = await api.make.partner({ verified: false });
+    await page.goto(`/moderation/partners/${unverified.id}`);
+    await tour.checkSheet('Verify this partner?', 'Verify');
     await page.goto('/moderation/partners');
     await tour.checkSheet('New partner', 'New partner');
   });
