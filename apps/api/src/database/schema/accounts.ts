@@ -18,6 +18,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instant, oneOf, primaryId } from '../columns';
+import { cellOf } from '../search-sql';
 
 export const partners = pgTable(
   'partners',
@@ -76,6 +77,7 @@ export const users = pgTable(
     index('users_by_partner')
       .on(table.partnerId)
       .where(sql`${table.partnerId} is not null`),
+    index('users_by_home').on(sql`(${cellOf(sql`home_lat`, sql`home_lng`)})`),
     index('users_suspended')
       .on(table.handle)
       .where(sql`${table.suspendedAt} is not null`),

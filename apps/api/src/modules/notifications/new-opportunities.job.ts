@@ -1,9 +1,10 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { links, type Coordinates, type Tag } from '@yvo/contract';
-import { DAY_MS, distanceM, EARTH_RADIUS_M } from '@yvo/rules';
+import { LIMITS, links, type Coordinates, type Tag } from '@yvo/contract';
+import { DAY_MS, distanceM } from '@yvo/rules';
 import { sql } from 'drizzle-orm';
 import { Clock } from '../../common/clock';
 import { Database, type Tx } from '../../database/database';
+import { cellOf, cellsOf } from '../../database/search-sql';
 import { statement } from '../../database/statement';
 import { Jobs } from '../jobs/jobs';
 import { Notifier } from './notifier';
@@ -11,7 +12,6 @@ import { Notifier } from './notifier';
 const PERIOD_MS = 15_000;
 const MOST_A_DAY = 3;
 const MOST_A_RUN = 200;
-const KM_PER_DEGREE = (EARTH_RADIUS_M * Math.PI) / 180_000;
 
 interface Fresh extends Coordinates {
   id: string;
@@ -41,14 +41,14 @@ const claim = statement<{ id: string }>(
 );
 
 const selectCandidates = statement<
-  { id: string; lat: number; tags: Tag[]; since: string },
+  { id: string; cells: number[]; tags: Tag[]; since: string },
   Coordinates & { id: string; radiusKm: number }
 >(
   (p) => sql`
     select u.id, u.home_lat as lat, u.home_lng as lng, u.radius_km as "radiusKm"
     from users u
     where u.role = 'youth' and u.suspended_at is null and u.interest_tags && ${p.tags}
-      and abs(u.home_lat - ${p.lat}) * ${KM_PER_DEGREE} <= u.radius_km
+      and ${cellOf(sql`u.home_lat`, sql`u.home_lng`)} = any(${p.cells})
       and not exists (
         select from swipes s where s.user_id = u.id and s.opportunity_id = ${p.id} and s.removed_at is null)
       and (
@@ -83,7 +83,12 @@ export class NewOpportunitiesJob implements OnModuleInit {
   private async announce(tx: Tx, fresh: Fresh, since: string): Promise<void> {
     await tx.all(takeTurn, {});
     if (!(await tx.first(claim, fresh))) return;
-    const candidates = await tx.all(selectCandidates, { ...fresh, since });
+    const cells = cellsOf({ ...fresh, radiusM: LIMITS.maxRadiusKm * 1000 });
+    const candidates = await tx.all(selectCandidates, {
+      ...fresh,
+      cells,
+      since,
+    });
     const nearby = candidates.filter(
       (home) => distanceM(home, fresh) <= home.radiusKm * 1000,
     );

@@ -42,6 +42,9 @@ const TRAILS: Record<ListingKind, Trail> = {
 
 const notOwnNotice = sql`not starts_with(coalesce(n.once_key, ''), ${REMOVAL_KEY})`;
 
+// The join implies it, but without it the planner may read every notification.
+const amongTargets = sql`n.target = any(array(select target from history))`;
+
 /** A notice about what the member did keeps its heading, which is ours. One that invites them there is deleted. */
 function blankCopies(kind: ListingKind) {
   const { history, reasons, title } = TRAILS[kind];
@@ -56,6 +59,7 @@ function blankCopies(kind: ListingKind) {
       notices as (
         update notifications n set body = ${body} from history h
         where n.user_id = h.user_id and n.target = h.target and n.body <> ${body} and ${notOwnNotice}
+          and ${amongTargets}
         returning n.user_id),
       invitations as (
         delete from notifications n

@@ -189,6 +189,23 @@ describe('new opportunities', () => {
     for (const member of left) expect(await titlesOf(member)).toEqual([]);
   });
 
+  it('reach the edge of the widest radius, across the date line', async () => {
+    const make = api.make.in({ lat: 0, lng: 179.9 });
+    const east = (km: number) =>
+      make.member({
+        interestTags: ['outdoors'],
+        radiusKm: 50,
+        homeLng: -180.1 + km / 111.195,
+      });
+    const [inside, outside] = [await east(49.9), await east(50.1)];
+    await make.opportunity();
+
+    await after(MINUTE_MS);
+
+    expect(await titlesOf(inside)).toHaveLength(1);
+    expect(await titlesOf(outside)).toEqual([]);
+  });
+
   it('number at most three a day, also when runs overlap', async () => {
     const make = newTown();
     const member = await make.member({ interestTags: ['outdoors'] });

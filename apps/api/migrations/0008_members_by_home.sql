@@ -1,0 +1,1 @@
+CREATE INDEX "users_by_home" ON "users" USING btree ((floor((home_lat + 90) * 2)::int * 720 + floor((home_lng + 180) * 2)::int % 720));
