@@ -3,8 +3,8 @@ import type { Page, Place } from '@yvo/contract';
 import { numberField } from '@yvo/rules';
 import { Access } from '../../common/access';
 import { readCursor, toPage } from '../../common/paging';
+import { Gazetteer } from '../../towns/gazetteer';
 import { PlacesDto } from './dto/places.dto';
-import { Gazetteer } from './gazetteer';
 
 const offsetField = numberField({ min: 0, max: 1_000_000, whole: true });
 
