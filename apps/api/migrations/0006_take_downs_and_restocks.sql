@@ -38,3 +38,8 @@ FROM opportunities WHERE status = 'cancelled' AND reject_reason IS NOT NULL;
 --> statement-breakpoint
 UPDATE opportunities SET title = 'Removed opportunity', description = '', address = '', lat = 0, lng = 0
 WHERE id IN (SELECT subject_id FROM take_downs);
+--> statement-breakpoint
+-- The key keeps the notice that the event is off from the sweep. Its body holds only the time.
+UPDATE notifications SET title = 'An opportunity was removed', once_key = 'removed:' || subject_id
+FROM take_downs
+WHERE target = '/opportunity/' || subject_id AND type = 'notice' AND title LIKE 'Cancelled: %';

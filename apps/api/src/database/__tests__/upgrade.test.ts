@@ -1,3 +1,5 @@
+import { links } from '@yvo/contract';
+import { MINUTE_MS } from '@yvo/rules';
 import { sql } from 'drizzle-orm';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
@@ -40,6 +42,13 @@ const restoreRows = (db) =>
     );
   });
 
+const isCallOff = ({ target, title }) =>
+  target === links.opportunity(released.takenDownId) &&
+  title.startsWith('Cancelled: ');
+
+const holdsTakenDownWords = (row) =>
+  [row.id, row.about_id].includes(released.takenDownId) || isCallOff(row);
+
 let api;
 beforeAll(async () => {
   api = await startTestApi({
@@ -70,7 +79,7 @@ test('every row of a released database is kept, and a take-down moves its words 
       );
       expect(now).toHaveLength(rows.length);
       for (const row of rows)
-        if (![row.id, row.about_id].includes(released.takenDownId))
+        if (!holdsTakenDownWords(row))
           expect(now).toContainEqual({ row: expect.objectContaining(row) });
     }
   });
@@ -93,4 +102,18 @@ test('its sessions, receipts and codes go on working, and no chip moves', async 
   await api.runJobs();
   expect((await api.as(member).get('/me')).body.balance).toBe(member.balance);
   expect(await audit(api.db)).toEqual([]);
+});
+
+test('a member who has not yet read that a taken-down event is off still gets the notice', async () => {
+  api.clock.advance(2 * MINUTE_MS);
+  await api.runJobs();
+  const { body } = await api.as(released.member).get('/notifications');
+  expect(body.items).toContainEqual(
+    expect.objectContaining({
+      title: 'An opportunity was removed',
+      target: links.opportunity(released.takenDownId),
+      readAt: null,
+    }),
+  );
+  expect(JSON.stringify(body)).not.toContain('Sample unsafe event');
 });

@@ -80,7 +80,7 @@ describe('an opportunity', () => {
       `${__dirname}/../../../../migrations/0006_take_downs_and_restocks.sql`,
       'utf8',
     );
-    for (const step of migration.split('--> statement-breakpoint').slice(-2))
+    for (const step of migration.split('--> statement-breakpoint').slice(-3))
       await api.db.orm.execute(sql.raw(step));
     await aMinuteOn();
     expect(await showingIt(member, venue)).toEqual([]);
