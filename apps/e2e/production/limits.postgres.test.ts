@@ -126,6 +126,15 @@ test('an account past its requests a minute gets 429, and another account does n
     .expect(200);
 });
 
+test('handle searches stop at the limit for an hour, which the 429 names', async () => {
+  const search = () => call(server, member).get('/members?handle=nobody');
+  for (let n = 0; n < LIMITS.handleSearchesPerHour; n++)
+    await search().expect(200);
+  expect((await search().expect(429)).body.message).toContain(
+    `${LIMITS.handleSearchesPerHour}`,
+  );
+});
+
 const askToBeFriends = (asker, { handle }) =>
   call(server, asker).post('/friendships').send({ handle });
 
@@ -171,11 +180,14 @@ test('of many requests accepted at once, only one becomes the last friend allowe
   await call(server, member).get('/feed').expect(200);
 }, 120_000);
 
-test('codes stop at the limit for a contact, then at the limit for an address', async () => {
-  const ask = (n) =>
-    call(server)
-      .post('/auth/code')
-      .send({ contact: `+1312${2000000 + n}` });
+const askForCode = (at, n, forwardedFor) =>
+  call(at)
+    .post('/auth/code')
+    .set('x-forwarded-for', forwardedFor)
+    .send({ contact: `+1312${2000000 + n}` });
+
+test('codes stop at the limit for a contact, then at the limit for an address, whatever the caller says its address is', async () => {
+  const ask = (n) => askForCode(server, n, `203.0.113.${n % 200}`);
   for (let n = 0; n < LIMITS.codesPerContactPerHour; n++)
     await ask(0).expect(200);
   await ask(0).expect(429);
@@ -188,3 +200,12 @@ test('codes stop at the limit for a contact, then at the limit for an address', 
     LIMITS.codesPerAddressPerHour,
   );
 });
+
+test('behind a trusted proxy, each address has a limit of its own', async () => {
+  const proxied = await site.serve({ TRUSTED_PROXIES: '::1, 127.0.0.0/8,' });
+  const ask = (n, host) => askForCode(proxied, 10_000 + n, `203.0.113.${host}`);
+  for (let n = 1; n <= LIMITS.codesPerAddressPerHour; n++)
+    await ask(n, 1).expect(200);
+  await ask(0, 1).expect(429);
+  await ask(0, 2).expect(200);
+}, 120_000);

@@ -58,6 +58,14 @@ test('grant-moderator makes the first moderator', async () => {
   expect((await call(server, account).get('/me')).body.role).toBe('moderator');
 });
 
+test('migrate makes the tables, with no way to send codes set', async () => {
+  const DATABASE_URL = createDatabase('migrated');
+  await runYvo(['migrate'], { DATABASE_URL });
+  expect(
+    String(program('psql', '-XAtc', 'table installation', DATABASE_URL)),
+  ).toContain('production');
+});
+
 test('serve refuses a demo database', async () => {
   const DATABASE_URL = createDatabase('demo');
   const driver = openPostgres(DATABASE_URL);

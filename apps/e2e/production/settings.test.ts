@@ -28,6 +28,11 @@ test.each([
     { DATABASE_URL: 'mysql://yvo:secret-word@database.invalid', SMS_URL },
     'DATABASE_URL',
   ],
+  [
+    'proxies that it can tell apart',
+    { DATABASE_URL, SMS_URL, TRUSTED_PROXIES: 'true' },
+    'TRUSTED_PROXIES',
+  ],
 ])(
   'serve refuses to start without %s, and names the setting',
   async (_what, settings, name) => {

@@ -1,3 +1,4 @@
+import express from 'express';
 import Joi from 'joi';
 import { getCountries, type CountryCode } from 'libphonenumber-js';
 import { resolve } from 'node:path';
@@ -81,6 +82,14 @@ const databaseVariables = {
   DATABASE_POOL_SIZE: Joi.number().integer().min(2).empty(''),
 };
 
+function readProxies(setting: string) {
+  if (/^\d+$/.test(setting)) return Number(setting);
+  const addresses = setting.split(/[\s,]+/).filter(Boolean);
+  // Throws on one that Express cannot read.
+  express().set('trust proxy', addresses);
+  return addresses;
+}
+
 interface ProductionVariables extends ServerVariables, DatabaseVariables {
   HOST?: string;
   REDIS_URL?: string;
@@ -88,7 +97,7 @@ interface ProductionVariables extends ServerVariables, DatabaseVariables {
   MAIL_FROM: string;
   SMS_URL?: string;
   SMS_TOKEN?: string;
-  TRUSTED_PROXIES?: string;
+  TRUSTED_PROXIES?: number | string[];
 }
 
 const productionSchema = Joi.object<ProductionVariables>({
@@ -105,7 +114,10 @@ const productionSchema = Joi.object<ProductionVariables>({
     }),
   SMS_URL: address('http', 'https'),
   SMS_TOKEN: text,
-  TRUSTED_PROXIES: text,
+  TRUSTED_PROXIES: text.custom(readProxies).messages({
+    'any.custom':
+      '{#label} must be a number of proxies, or their addresses and ranges, such as 10.0.0.0/8',
+  }),
 });
 
 const sendsCodes = productionSchema.or('SMTP_URL', 'SMS_URL').messages({
@@ -113,17 +125,13 @@ const sendsCodes = productionSchema.or('SMTP_URL', 'SMS_URL').messages({
     'Set SMTP_URL or SMS_URL, so that sign-in codes can be sent.',
 });
 
-/** A number of hops, or a list of addresses and ranges. */
-const readProxies = (setting: string) =>
-  /^\d+$/.test(setting) ? Number(setting) : setting.split(/[\s,]+/);
-
 /** Only a server that takes sign-ins needs a way to send codes. */
 export function productionEnvironment(
   env: NodeJS.ProcessEnv,
   { serving }: { serving: boolean },
 ) {
   const variables = read(serving ? sendsCodes : productionSchema, env);
-  const { SMTP_URL, SMS_URL, TRUSTED_PROXIES } = variables;
+  const { SMTP_URL, SMS_URL } = variables;
   return {
     databaseUrl: variables.DATABASE_URL,
     poolSize: variables.DATABASE_POOL_SIZE,
@@ -136,9 +144,7 @@ export function productionEnvironment(
         ? { smtpUrl: SMTP_URL, from: variables.MAIL_FROM }
         : undefined,
       texts: SMS_URL ? { url: SMS_URL, token: variables.SMS_TOKEN } : undefined,
-      trustedProxies: TRUSTED_PROXIES
-        ? readProxies(TRUSTED_PROXIES)
-        : undefined,
+      trustedProxies: variables.TRUSTED_PROXIES,
     }),
   };
 }
