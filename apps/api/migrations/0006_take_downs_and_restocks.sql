@@ -40,6 +40,6 @@ UPDATE opportunities SET title = 'Removed opportunity', description = '', addres
 WHERE id IN (SELECT subject_id FROM take_downs);
 --> statement-breakpoint
 -- The key keeps the notice that the event is off from the sweep. Its body holds only the time.
-UPDATE notifications SET title = 'An opportunity was removed', once_key = 'removed:' || subject_id
+UPDATE notifications SET title = 'An opportunity was removed', once_key = 'removed:' || notifications.id
 FROM take_downs
 WHERE target = '/opportunity/' || subject_id AND type = 'notice' AND title LIKE 'Cancelled: %';
