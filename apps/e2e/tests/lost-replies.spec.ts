@@ -105,6 +105,15 @@ test('a restock sent again counts once, and a changed one says what the first di
   await phone.screenshot('restock-repeated-small');
   await answerSheet(page, 'Update stock', { 'How many': '2' });
   await expect(stock).toContainText('22 in stock');
+
+  await test.step('the same number after closing the sheet is a new restock', async () => {
+    await addFiveAndLoseReply();
+    await page.keyboard.press('Escape');
+    await expect(stock).toContainText('27 in stock');
+    await stock.click();
+    await answerSheet(page, 'Update stock', { 'How many': '5' });
+    await expect(stock).toContainText('32 in stock');
+  });
 });
 
 test('a partner sent again under another name is made once, and the moderator is told', async ({

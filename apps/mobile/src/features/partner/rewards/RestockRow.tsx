@@ -1,6 +1,6 @@
 import type { OwnReward } from '@yvo/contract';
 import { restockFields } from '@yvo/rules';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { Row } from '@/components/ui/Row';
@@ -27,9 +27,20 @@ export function RestockRow({
   const restock = useRestock();
   // Reloads after a failure too: if only the reply was lost, the new figure shows that it worked.
   const form = useForm(restockFields, { quantity: '' }, ({ quantity }) =>
-    restock(reward.id, quantity * direction).finally(reload),
+    restock.send(reward.id, quantity * direction).finally(reload),
   );
   const inStock = `${formatNumber(reward.stock)} in stock`;
+
+  const suppliedAtOpening = useRef(reward.supplied);
+  function openSheet() {
+    // The row has shown that the last try went through, so the same number typed again is a new restock.
+    if (reward.supplied !== suppliedAtOpening.current) {
+      restock.startAfresh();
+      form.reset();
+    }
+    suppliedAtOpening.current = reward.supplied;
+    setOpen(true);
+  }
 
   return (
     <>
@@ -38,7 +49,7 @@ export function RestockRow({
         accent="green"
         title="Restock"
         subtitle={inStock}
-        onPress={() => setOpen(true)}
+        onPress={openSheet}
       />
       <FormSheet
         open={open}

@@ -33,7 +33,8 @@ function useCreateReward() {
     create: ownRewards.create,
     async edit(id, { stock, ...content }: RewardInput) {
       const edited = await ownRewards.edit(id, content);
-      if (stock !== edited.supplied) await restock(id, stock - edited.supplied);
+      if (stock !== edited.supplied)
+        await restock.send(id, stock - edited.supplied);
       return edited;
     },
   });

@@ -5,7 +5,7 @@ import { useRetryId } from '@/lib/useRetryId';
 /** Restocks once however often it is tried. When the server says that an earlier try went through, the next is a new restock. */
 export function useRestock() {
   const id = useRetryId();
-  return async (rewardId: string, quantity: number): Promise<void> => {
+  async function send(rewardId: string, quantity: number): Promise<void> {
     try {
       await restockReward(rewardId, { id: id.take(), quantity });
       id.renew();
@@ -14,5 +14,6 @@ export function useRestock() {
         id.renew();
       throw failure;
     }
-  };
+  }
+  return { send, startAfresh: id.renew };
 }
