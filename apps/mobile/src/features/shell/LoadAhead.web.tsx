@@ -1,4 +1,3 @@
-import { ctx as routes } from 'expo-router/_ctx';
 import { useEffect } from 'react';
 import { partsToLoadAhead } from '@/components/ui/largeParts.web';
 import { useMe } from '@/stores/mirror';
@@ -11,6 +10,8 @@ const AFTER_INPUT_MS = 700;
 const INPUTS = ['pointerdown', 'pointermove', 'pointerup', 'scroll', 'keydown'];
 
 const pause = (ms: number) => new Promise((done) => setTimeout(done, ms));
+
+const routes = require.context('../../../app', true, /\.tsx$/, 'lazy');
 
 const routesIn = (group: string) =>
   routes
