@@ -351,3 +351,25 @@ test('a card drops out when it is swiped on another device, is cancelled or star
   await phone.page.clock.fastForward(3 * HOUR_MS);
   await expectOnTop(phone, 'Delta');
 });
+
+test('a start with saved cards never says that there are none', async ({
+  api,
+  openPhone,
+}) => {
+  await makeCards(api, 'Alpha');
+  const phone = await openPhone({ as: await api.make.member() });
+  await expectOnTop(phone, 'Alpha');
+  await phone.goOffline();
+  await phone.page.addInitScript(`window.texts = [];
+    new MutationObserver(() => texts.push(document.body?.textContent))
+      .observe(document, { childList: true, subtree: true })`);
+  await expect
+    .poll(() => phone.page.evaluate(() => JSON.stringify(localStorage)))
+    .toContain('Alpha');
+
+  await phone.page.reload();
+  await expectOnTop(phone, 'Alpha');
+  const shown = await phone.page.evaluate('texts.join()');
+  expect(shown).toContain('Alpha');
+  expect(shown).not.toContain("You've seen everything");
+});

@@ -34,7 +34,7 @@ interface Props {
 }
 
 export function CardStack({ filter, onShowList }: Props) {
-  const [dealer] = useState(createDealer);
+  const [dealer] = useState(() => createDealer(filter));
   const { cards, canUndo, teaching, minute } = useStore(dealer.hand);
   const [size, setSize] = useState<Size>();
   const pull = useSharedValue(0);

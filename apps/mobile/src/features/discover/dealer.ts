@@ -54,7 +54,7 @@ export interface Hand {
  * Decides which cards are on the table. It lives outside React so that, while a finger is down,
  * new data neither changes the cards nor causes a render. Cards once dealt keep their order.
  */
-export function createDealer() {
+export function createDealer(filter: DiscoverFilter) {
   const hand = createStore<Hand>(() => ({
     cards: [],
     canUndo: false,
@@ -66,7 +66,6 @@ export function createDealer() {
   /** What was decided here, until the outbox has stored it and the rows show it. */
   const unsaved = new Map<string, { direction: SwipeDirection | null }>();
   let waiting: string[] = [];
-  let filter: DiscoverFilter = {};
   let question = '';
   let heldId: string | undefined;
 
@@ -192,6 +191,9 @@ export function createDealer() {
       `${result}: ${rowOf(id)?.title ?? ''}. ${next ? `Next: ${next.title}.` : 'No more cards.'}`,
     );
   }
+
+  // An empty first hand would show as "nothing nearby" for a frame.
+  deal();
 
   return {
     hand,
