@@ -5,7 +5,7 @@ import Feather from '@expo/vector-icons/Feather';
 import { useFonts } from 'expo-font';
 import { DarkTheme, SplashScreen, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { UnderHeader } from '@/components/ui/Screen';
 import { UiRoot } from '@/components/ui/UiRoot';
 import { colors, fonts } from '@/constants/tokens';
@@ -16,6 +16,7 @@ import { PurchaseRecovery } from '@/features/shop/PurchaseRecovery';
 import { useSession } from '@/stores/session';
 import { startApp } from '@/sync/account';
 import { AccountGate } from './AccountGate';
+import { loadFirstScreen } from './firstScreen';
 import { LoadAhead } from './LoadAhead';
 import { OfflineStrip } from './OfflineStrip';
 import { ScreenStack } from './ScreenStack';
@@ -36,12 +37,14 @@ void SplashScreen.preventAutoHideAsync();
 
 export function RootLayout() {
   const [fontsLoaded, fontFailure] = useFonts(FONT_FILES);
-  const starting = useSession((session) => session.status === 'starting');
+  const [started, setStarted] = useState(false);
   const userId = useSession((session) => session.userId);
-  const ready = (fontsLoaded || fontFailure !== null) && !starting;
+  const ready = (fontsLoaded || fontFailure !== null) && started;
 
   useEffect(() => {
-    void startApp();
+    void startApp()
+      .then(loadFirstScreen)
+      .then(() => setStarted(true));
   }, []);
   useEffect(() => setCrashUser(userId), [userId]);
   useEffect(() => {
