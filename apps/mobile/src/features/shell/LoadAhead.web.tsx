@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { partsToLoadAhead } from '@/components/ui/largeParts.web';
 import { useMe } from '@/stores/mirror';
+import { routeFiles } from './routeFiles.web';
 
 /** The first screen comes first. */
 const HEAD_START_MS = 1000;
@@ -11,13 +12,11 @@ const INPUTS = ['pointerdown', 'pointermove', 'pointerup', 'scroll', 'keydown'];
 
 const pause = (ms: number) => new Promise((done) => setTimeout(done, ms));
 
-const routes = require.context('../../../app', true, /\.tsx$/, 'lazy');
-
 const routesIn = (group: string) =>
-  routes
+  routeFiles
     .keys()
     .filter((file) => file.startsWith(`./(${group})/`))
-    .map((file) => (): unknown => routes(file));
+    .map((file) => (): unknown => routeFiles(file));
 
 async function loadAhead(role: string, signal: AbortSignal) {
   let busyUntil = 0;

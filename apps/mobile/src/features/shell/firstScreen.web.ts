@@ -1,5 +1,6 @@
 import { links } from '@yvo/contract';
 import { stores } from '@/stores/instance';
+import { routeFiles } from './routeFiles.web';
 
 /** The router would ask for Discover's file only after drawing the tabs, and React would then hold the cards back for 300 ms. */
 export async function loadFirstScreen(): Promise<void> {
@@ -7,7 +8,7 @@ export async function loadFirstScreen(): Promise<void> {
   if (!['/', links.discover].includes(location.pathname)) return;
   // The router asks again for a file that fails here, and shows the error.
   await Promise.allSettled([
-    import('../../../app/index'),
-    import('../../../app/(tabs)/discover'),
+    routeFiles('./index.tsx'),
+    routeFiles('./(tabs)/discover.tsx'),
   ]);
 }
